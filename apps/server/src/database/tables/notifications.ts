@@ -1,0 +1,7 @@
+export interface NotificationTables {
+  alertActivity: {
+    userId: string;
+    alertId: string;
+    lastTriggeredAt: Date;
+  };
+}

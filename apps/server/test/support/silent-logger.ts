@@ -1,0 +1,5 @@
+import { pino } from 'pino';
+
+export function createSilentLogger() {
+  return pino({ level: 'silent' });
+}
