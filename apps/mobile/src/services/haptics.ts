@@ -1,0 +1,5 @@
+export type HapticEffect = 'success' | 'warning' | 'impact';
+
+export interface Haptics {
+  playEffect: (effect: HapticEffect) => void;
+}

@@ -1,0 +1,4 @@
+export interface Sharing {
+  shareText: (text: string) => Promise<void>;
+  shareJsonFile: (fileName: string, content: string) => Promise<void>;
+}
