@@ -1,0 +1,27 @@
+import type { ComponentType, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from './tokens';
+import { useTheme } from './use-theme';
+
+export type IconWeight = 'regular' | 'bold' | 'fill';
+
+/** A Phosphor icon, imported singly from `phosphor-react-native/src/icons/<Name>`. */
+export type IconSource = ComponentType<{ color?: string; size?: number; weight?: IconWeight }>;
+
+interface IconProps {
+  source: IconSource;
+  color?: ColorName;
+  size?: number;
+  weight?: IconWeight;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ source: Source, color = 'action', size = 22, weight }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Source color={colors[color]} size={size} weight={weight} />
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Screen } from './screen';
+import { Text } from './text';
+import { SPACING } from './tokens';
+import { useCloseScreen } from './use-close-screen';
+
+interface SheetProps {
+  title: string;
+  /** A control before the close button. */
+  accessory?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The root of a route presented as `formSheet`. The sheet starts below the status bar. */
+export function Sheet({ title, accessory, footer, children }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
+  const header = (
+    <View style={styles.header}>
+      <Text variant="subtitle" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {accessory}
+      <IconButton icon={XIcon} label={t('common.close')} onPress={closeScreen} />
+    </View>
+  );
+  return (
+    <Screen header={header} footer={footer} statusBarStyle="light">
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  title: { flex: 1, paddingLeft: SPACING.xs },
+});
