@@ -1,0 +1,127 @@
+import { DAY_MS, hasListingEnded, toFestivalTime } from '@festival-tables/domain';
+
+import type { Festival, FestivalTent } from '../configuration/festival.ts';
+import type { Database } from '../database/database.ts';
+import type { ListingRow, TentStateRow } from '../database/tables/listings.ts';
+import { announceFeedChange } from '../feed/feed-change.ts';
+import { toListing } from '../feed/listing-row.ts';
+import type { NotificationService } from '../notifications/notification-service.ts';
+import { type DemandRow, loadAlertDemand } from './alert-demand.ts';
+import { reconcileListings, type SuccessfulRead } from './reconcile-listings.ts';
+
+const GONE_LISTING_RETENTION_MS = DAY_MS;
+
+/** PostgreSQL accepts 65,535 parameters in one statement. */
+const UPSERT_BATCH_SIZE = 1000;
+
+export interface WatcherStore {
+  loadTentStates: () => Promise<TentStateRow[]>;
+  loadAlertDemand: () => Promise<DemandRow[]>;
+  saveTentState: (state: TentStateRow) => Promise<void>;
+  /** Applies the read and enqueues its notifications in one transaction. Returns the tent's open listings. */
+  saveRead: (tent: FestivalTent, state: TentStateRow, read: SuccessfulRead) => Promise<ListingRow[]>;
+  /** Deletes the listings that nothing can show or notify about any more. */
+  deleteOldListings: (nowMs: number) => Promise<void>;
+}
+
+interface WatcherStoreOptions {
+  database: Database;
+  festival: Festival;
+  notifyMatchingAlerts: NotificationService['notifyMatchingAlerts'];
+}
+
+export function createWatcherStore({
+  database,
+  festival,
+  notifyMatchingAlerts,
+}: WatcherStoreOptions): WatcherStore {
+  let lastWrite: Promise<unknown> = Promise.resolve();
+
+  // One write at a time keeps reads in order, and leaves the pool to the API when every tent opens at once.
+  function enqueueWrite<Result>(write: (transaction: Database) => Promise<Result>): Promise<Result> {
+    const result = lastWrite.then(() => database.transaction().execute(write));
+    lastWrite = Promise.allSettled([result]);
+    return result;
+  }
+
+  return {
+    loadTentStates: () => database.selectFrom('tentStates').selectAll().execute(),
+
+    loadAlertDemand: () => loadAlertDemand(database),
+
+    saveTentState: (state) => enqueueWrite((transaction) => writeTentState(transaction, state)),
+
+    saveRead: (tent, state, read) =>
+      enqueueWrite(async (transaction) => {
+        // This locks the tent's row, so a former watcher's last write cannot interleave with this one.
+        await writeTentState(transaction, state);
+
+        const storedListings = await transaction
+          .selectFrom('listings')
+          .selectAll()
+          .where('tentId', '=', tent.id)
+          .execute();
+        const { changedListings, openedListings } = reconcileListings(storedListings, read);
+        await writeListings(transaction, changedListings);
+
+        const now = toFestivalTime(read.readAt.getTime(), festival.season.timeZone);
+        const bookableListings = openedListings.filter((listing) => !hasListingEnded(listing, now));
+        if (bookableListings.length > 0) {
+          const listings = bookableListings.map((row) => toListing(row, tent));
+          await notifyMatchingAlerts(transaction, listings, read.readAt.getTime());
+        }
+
+        const listingsById = new Map([...storedListings, ...changedListings].map((row) => [row.id, row]));
+        return [...listingsById.values()].filter((listing) => listing.status === 'open');
+      }),
+
+    deleteOldListings: (nowMs) =>
+      enqueueWrite(async (transaction) => {
+        await transaction
+          .deleteFrom('listings')
+          .where(({ or, eb }) =>
+            or([
+              eb('goneAt', '<', new Date(nowMs - GONE_LISTING_RETENTION_MS)),
+              eb('date', '<', festival.season.startDate),
+            ]),
+          )
+          .execute();
+      }),
+  };
+}
+
+async function writeTentState(transaction: Database, state: TentStateRow): Promise<void> {
+  await transaction
+    .insertInto('tentStates')
+    .values(state)
+    .onConflict((conflict) => conflict.column('tentId').doUpdateSet(state))
+    .execute();
+  await announceFeedChange(transaction);
+}
+
+async function writeListings(transaction: Database, listings: readonly ListingRow[]): Promise<void> {
+  for (let index = 0; index < listings.length; index += UPSERT_BATCH_SIZE) {
+    await transaction
+      .insertInto('listings')
+      .values(listings.slice(index, index + UPSERT_BATCH_SIZE))
+      .onConflict((conflict) =>
+        conflict.column('id').doUpdateSet(({ ref }) => ({
+          entryId: ref('excluded.entryId'),
+          slot: ref('excluded.slot'),
+          shiftLabel: ref('excluded.shiftLabel'),
+          startTime: ref('excluded.startTime'),
+          endTime: ref('excluded.endTime'),
+          isTimeEstimated: ref('excluded.isTimeEstimated'),
+          seats: ref('excluded.seats'),
+          area: ref('excluded.area'),
+          bookingType: ref('excluded.bookingType'),
+          firstSeenAt: ref('excluded.firstSeenAt'),
+          lastSeenAt: ref('excluded.lastSeenAt'),
+          status: ref('excluded.status'),
+          missedPollCount: ref('excluded.missedPollCount'),
+          goneAt: ref('excluded.goneAt'),
+        })),
+      )
+      .execute();
+  }
+}
