@@ -79,8 +79,8 @@ export function createWatcherStore({
       enqueueWrite(async (transaction) => {
         await transaction
           .deleteFrom('listings')
-          .where(({ or, eb }) =>
-            or([
+          .where((eb) =>
+            eb.or([
               eb('goneAt', '<', new Date(nowMs - GONE_LISTING_RETENTION_MS)),
               eb('date', '<', festival.season.startDate),
             ]),
@@ -105,21 +105,21 @@ async function writeListings(transaction: Database, listings: readonly ListingRo
       .insertInto('listings')
       .values(listings.slice(index, index + UPSERT_BATCH_SIZE))
       .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet(({ ref }) => ({
-          entryId: ref('excluded.entryId'),
-          slot: ref('excluded.slot'),
-          shiftLabel: ref('excluded.shiftLabel'),
-          startTime: ref('excluded.startTime'),
-          endTime: ref('excluded.endTime'),
-          isTimeEstimated: ref('excluded.isTimeEstimated'),
-          seats: ref('excluded.seats'),
-          area: ref('excluded.area'),
-          bookingType: ref('excluded.bookingType'),
-          firstSeenAt: ref('excluded.firstSeenAt'),
-          lastSeenAt: ref('excluded.lastSeenAt'),
-          status: ref('excluded.status'),
-          missedPollCount: ref('excluded.missedPollCount'),
-          goneAt: ref('excluded.goneAt'),
+        conflict.column('id').doUpdateSet((eb) => ({
+          entryId: eb.ref('excluded.entryId'),
+          slot: eb.ref('excluded.slot'),
+          shiftLabel: eb.ref('excluded.shiftLabel'),
+          startTime: eb.ref('excluded.startTime'),
+          endTime: eb.ref('excluded.endTime'),
+          isTimeEstimated: eb.ref('excluded.isTimeEstimated'),
+          seats: eb.ref('excluded.seats'),
+          area: eb.ref('excluded.area'),
+          bookingType: eb.ref('excluded.bookingType'),
+          firstSeenAt: eb.ref('excluded.firstSeenAt'),
+          lastSeenAt: eb.ref('excluded.lastSeenAt'),
+          status: eb.ref('excluded.status'),
+          missedPollCount: eb.ref('excluded.missedPollCount'),
+          goneAt: eb.ref('excluded.goneAt'),
         })),
       )
       .execute();

@@ -24,7 +24,7 @@ async function insertAlerts(criteriaList, enabled = true) {
 }
 
 test('counts as many alerts as match a listing', async () => {
-  const criteriaList = fc.sample(criteriaArbitrary, { seed: PROPERTY_SEED, numRuns: 200 });
+  const criteriaList = [...fc.sample(criteriaArbitrary, { seed: PROPERTY_SEED, numRuns: 200 })];
   await insertAlerts(criteriaList);
 
   const demand = await loadAlertDemand(database);
