@@ -80,7 +80,17 @@ export default defineConfig(
   {
     files: TEST_FILES.map((pattern) => `${pattern}/*.{ts,tsx}`),
     extends: [typescript.configs.disableTypeChecked],
-    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'fc.assert returns a promise; without await the test checks nothing.',
+        },
+      ],
+    },
   },
   { files: ['{packages/domain,apps/server}/test/**/*.test.ts'], extends: [vitest.configs.recommended] },
   {

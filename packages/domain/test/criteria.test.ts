@@ -26,8 +26,8 @@ test.each([
   expect(matchesCriteria(buildListing(), buildCriteria(fields))).toBe(false);
 });
 
-test('matches any listing with empty criteria', () => {
-  fc.assert(
+test('matches any listing with empty criteria', async () => {
+  await fc.assert(
     fc.property(listingArbitrary, (listing) => {
       expect(matchesCriteria(listing, EMPTY_CRITERIA)).toBe(true);
     }),
@@ -35,8 +35,8 @@ test('matches any listing with empty criteria', () => {
   );
 });
 
-test('matches the same listings after normalizing', () => {
-  fc.assert(
+test('matches the same listings after normalizing', async () => {
+  await fc.assert(
     fc.property(listingArbitrary, criteriaArbitrary, (listing, criteria) => {
       expect(matchesCriteria(listing, normalizeCriteria(criteria))).toBe(matchesCriteria(listing, criteria));
     }),
@@ -44,8 +44,8 @@ test('matches the same listings after normalizing', () => {
   );
 });
 
-test('compares criteria without regard to order or repeated values', () => {
-  fc.assert(
+test('compares criteria without regard to order or repeated values', async () => {
+  await fc.assert(
     fc.property(criteriaArbitrary, (criteria) => {
       const reordered = Object.fromEntries(
         Object.entries(criteria).map(([key, values]) => [key, [...values.toReversed(), ...values]]),

@@ -29,8 +29,8 @@ test('computes that 20 September 2026 is a Sunday', () => {
   expect(getWeekdayIndex('2026-09-20')).toBe(6);
 });
 
-test('advances the weekday with every added day', () => {
-  fc.assert(
+test('advances the weekday with every added day', async () => {
+  await fc.assert(
     fc.property(fc.nat(2000), (dayCount) => {
       expect(getWeekdayIndex(addDays('2026-09-14', dayCount))).toBe(dayCount % 7);
     }),

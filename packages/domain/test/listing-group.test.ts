@@ -51,8 +51,8 @@ test('sorts by date, then start time, then tent sortOrder', () => {
   ]);
 });
 
-test('counts each listing once, in the section of its date', () => {
-  fc.assert(
+test('counts each listing once, in the section of its date', async () => {
+  await fc.assert(
     fc.property(fc.array(listingArbitrary), (listings) => {
       const sections = groupListingsByDay(listings, TENTS);
 
@@ -63,8 +63,8 @@ test('counts each listing once, in the section of its date', () => {
   );
 });
 
-test('matches criteria with all listings of a group or with none', () => {
-  fc.assert(
+test('matches criteria with all listings of a group or with none', async () => {
+  await fc.assert(
     fc.property(fc.array(listingArbitrary, { minLength: 40 }), criteriaArbitrary, (listings, criteria) => {
       for (const group of groupListings(listings)) {
         expect(new Set(group.listings.map((listing) => matchesCriteria(listing, criteria))).size).toBe(1);

@@ -60,8 +60,8 @@ test('adds a calendar week when the season ends on a Sunday', () => {
   ]);
 });
 
-test('starts any calendar on a Monday and has a date outside the season on each side', () => {
-  fc.assert(
+test('starts any calendar on a Monday and has a date outside the season on each side', async () => {
+  await fc.assert(
     fc.property(fc.nat(700), fc.nat(30), (offsetDayCount, dayCount) => {
       const startDate = addDays('2026-01-01', offsetDayCount);
       const endDate = addDays(startDate, dayCount);

@@ -24,12 +24,12 @@ async function insertAlerts(criteriaList, enabled = true) {
 }
 
 test('counts as many alerts as match a listing', async () => {
-  const criteriaList = [...fc.sample(criteriaArbitrary, { seed: PROPERTY_SEED, numRuns: 200 })];
+  const criteriaList = await fc.sample(criteriaArbitrary, { seed: PROPERTY_SEED, numRuns: 200 });
   await insertAlerts(criteriaList);
 
   const demand = await loadAlertDemand(database);
 
-  fc.assert(
+  await fc.assert(
     fc.property(listingArbitrary, (listing) => {
       const expectedCount = criteriaList.filter((criteria) => matchesCriteria(listing, criteria)).length;
       expect(countMatchingAlerts(demand, listing)).toBe(expectedCount);

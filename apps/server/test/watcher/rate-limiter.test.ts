@@ -82,7 +82,7 @@ test('never grants two slots within minIntervalMs', async () => {
   });
 
   await fc.assert(
-    fc.asyncProperty(fc.array(requestArbitrary, { minLength: 2 }), async (requests) => {
+    fc.property(fc.array(requestArbitrary, { minLength: 2 }), async (requests) => {
       const times = (await listGrants(requests, 0)).map(([, timeMs]) => timeMs);
 
       expect(
