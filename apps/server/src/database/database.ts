@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
@@ -7,20 +7,42 @@ import type { ListingTables } from './tables/listings.ts';
 import type { NotificationTables } from './tables/notifications.ts';
 
 const POOL_SIZE = 10;
-const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 4000;
+const DEFAULT_QUERY_TIMEOUT_MS = 60_000;
 
 /** A connection pool or a transaction. Names are camelCase in TypeScript and snake_case in SQL. */
 export type Database = Kysely<AccountTables & ListingTables & NotificationTables>;
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool({
+export function createConnectionConfig(databaseUrl: string, queryTimeoutMs: number): pg.ClientConfig {
+  return {
     connectionString: databaseUrl,
-    max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
+    // Releases the row locks of an instance that lost its network in the middle of a transaction.
+    idle_in_transaction_session_timeout: queryTimeoutMs,
+    // Only in this mode does pg close a connection whose query timed out. Otherwise it returns to the pool.
+    pipeline: true,
+  };
+}
+
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  queryTimeoutMs = DEFAULT_QUERY_TIMEOUT_MS,
+): Database {
+  const pool = new pg.Pool({ ...createConnectionConfig(databaseUrl, queryTimeoutMs), max: POOL_SIZE });
+  // An `error` event without a listener ends the process, and the pool listens only to idle connections.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => {
+      logger.warn({ err: error }, 'Database connection failed');
+    });
   });
-  // Without a listener, an error on an idle connection ends the process.
-  pool.on('error', (error) => {
-    logger.warn({ err: error }, 'Idle database connection failed');
+  pool.on('error', () => {
+    logger.debug('Removed a failed idle connection from the pool');
   });
   return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+export async function pingDatabase(database: Database): Promise<void> {
+  await sql`select 1`.execute(database);
 }

@@ -8,6 +8,9 @@ export interface Metrics {
   detectionToPush: Histogram<'platform'>;
   pushes: Counter<'platform' | 'result'>;
   queueDepth: Gauge<'platform'>;
+  feedGenerated: Gauge;
+  eventStreams: Gauge;
+  httpProblems: Counter<'code'>;
 }
 
 export function createMetrics(): Metrics {
@@ -50,6 +53,22 @@ export function createMetrics(): Metrics {
       name: 'festival_push_queue_depth',
       help: 'Delivery jobs that are waiting or running',
       labelNames: ['platform'],
+      registers,
+    }),
+    feedGenerated: new Gauge({
+      name: 'festival_feed_generated_timestamp_seconds',
+      help: 'generatedAt of the feed that this instance serves',
+      registers,
+    }),
+    eventStreams: new Gauge({
+      name: 'festival_event_streams',
+      help: 'Open event streams',
+      registers,
+    }),
+    httpProblems: new Counter({
+      name: 'festival_http_problems_total',
+      help: 'Error responses, by problem code',
+      labelNames: ['code'],
       registers,
     }),
   };
