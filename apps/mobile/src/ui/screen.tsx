@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';
 import { createContext, type ReactNode, type Ref, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from './toast-outlet';
@@ -64,7 +64,7 @@ export function Screen({ header, footer, statusBarStyle = 'auto', children }: Sc
 interface ScreenScrollViewProps {
   /** Scrolls with the content and spans the screen's full width. */
   header?: ReactNode;
-  ref?: Ref<ScrollView>;
+  ref?: Ref<ScrollViewInstance>;
   children: ReactNode;
 }
 

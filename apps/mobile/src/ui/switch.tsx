@@ -20,8 +20,6 @@ interface SwitchProps {
 }
 
 export function Switch({ label, isOn, onChange }: SwitchProps): ReactNode {
-  const { colors } = useTheme();
-  const transitionDuration = useMotionDuration();
   return (
     <Touchable
       role="switch"
@@ -30,20 +28,29 @@ export function Switch({ label, isOn, onChange }: SwitchProps): ReactNode {
       onPress={() => onChange(!isOn)}
       style={styles.target}
     >
-      <View style={[styles.track, { backgroundColor: isOn ? colors.action : colors.switchTrack }]}>
-        <Animated.View
-          style={[
-            styles.thumb,
-            {
-              backgroundColor: colors.onHeader,
-              transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
-              transitionProperty: 'transform',
-              transitionDuration,
-            },
-          ]}
-        />
-      </View>
+      <SwitchTrack isOn={isOn} />
     </Touchable>
+  );
+}
+
+/** The look of a switch without its behavior. */
+export function SwitchTrack({ isOn }: { isOn: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const transitionDuration = useMotionDuration();
+  return (
+    <View style={[styles.track, { backgroundColor: isOn ? colors.action : colors.switchTrack }]}>
+      <Animated.View
+        style={[
+          styles.thumb,
+          {
+            backgroundColor: colors.onHeader,
+            transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+            transitionProperty: 'transform',
+            transitionDuration,
+          },
+        ]}
+      />
+    </View>
   );
 }
 

@@ -1,1 +1,11 @@
 export { common } from './common';
+export { notificationChannel } from './notification-channel';
+export { board } from './board';
+export { feed } from './feed';
+export { listingDetail } from './listing-detail';
+export { filters } from './filters';
+export { onboarding } from './onboarding';
+export { tentStatus } from './tent-status';
+export { alerts } from './alerts';
+export { settings } from './settings';
+export { storage } from './storage';

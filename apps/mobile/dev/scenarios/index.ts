@@ -1,0 +1,17 @@
+import type { Scenario } from './scenario';
+import { BOARD_SCENARIOS } from './board';
+import { FILTERS_SCENARIOS } from './filters';
+import { LISTING_DETAIL_SCENARIOS } from './listing-detail';
+import { ONBOARDING_SCENARIOS } from './onboarding';
+import { TENT_STATUS_SCENARIOS } from './tent-status';
+import { WIDGET_SCENARIOS } from './widget';
+
+export const SCENARIOS: Scenario[] = [
+  ...BOARD_SCENARIOS,
+  ...FILTERS_SCENARIOS,
+  ...LISTING_DETAIL_SCENARIOS,
+  ...ONBOARDING_SCENARIOS,
+  ...TENT_STATUS_SCENARIOS,
+  ...WIDGET_SCENARIOS,
+  { name: 'unknown-link', path: '/no-such-page' },
+];

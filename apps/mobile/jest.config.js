@@ -1,0 +1,32 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@bacons',
+  '@sentry',
+  '@shopify/flash-list',
+  'eventsource-parser',
+  'moti',
+  'phosphor-react-native',
+  'standard-navigation',
+  'tinybase',
+];
+
+module.exports = {
+  // The first test of a file loads every route, and on a cold cache transforms it too.
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

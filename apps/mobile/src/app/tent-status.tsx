@@ -1,0 +1,1 @@
+export { TentStatusSheet as default } from '../features/tent-status/tent-status-sheet';

@@ -1,0 +1,30 @@
+import { type NativeStackNavigationOptions, Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStoredValue } from '../../store/store-context';
+import { RADIUS } from '../../ui/tokens';
+import { useHideSplashScreen } from '../../ui/use-hide-splash-screen';
+import { OnboardingScreen } from '../onboarding/onboarding-screen';
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'formSheet',
+  sheetAllowedDetents: [1],
+  sheetGrabberVisible: true,
+  sheetCornerRadius: RADIUS.sheet,
+};
+
+export function RootNavigator(): ReactNode {
+  const [isOnboardingComplete, setOnboardingComplete] = useStoredValue('isOnboardingComplete');
+  useHideSplashScreen();
+
+  // Onboarding replaces the navigator instead of being a route, so the router keeps a deep link's URL.
+  if (!isOnboardingComplete) return <OnboardingScreen onComplete={() => setOnboardingComplete(true)} />;
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="filters" options={SHEET_OPTIONS} />
+      <Stack.Screen name="tent-status" options={SHEET_OPTIONS} />
+    </Stack>
+  );
+}

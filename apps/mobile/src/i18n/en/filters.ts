@@ -1,0 +1,25 @@
+export const filters = {
+  title: 'Filters',
+  reset: 'Reset',
+  days: 'Days',
+  weekends: 'Weekends',
+  clearDays: 'Clear days',
+  timeOfDay: 'Time of day',
+  booking: 'Booking',
+  tents: 'Tents',
+  allTents: 'All',
+  apply: 'Apply',
+  tableCount_one: '{{count}} table',
+  tableCount_other: '{{count}} tables',
+  saveAsAlert: 'Save as alert',
+  alertCreated: 'Alert created',
+  errors: {
+    empty: 'Choose at least one tent, day or time',
+    duplicate: 'You already have this alert',
+    limit: 'You can have up to {{maxCount}} alerts. Delete one to add another.',
+  },
+  connectionRequired: {
+    title: 'This needs a connection',
+    message: 'The tents and festival days have to load once. After that, this works offline too.',
+  },
+} as const;

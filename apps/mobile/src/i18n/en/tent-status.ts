@@ -1,0 +1,23 @@
+export const tentStatus = {
+  title: 'Tent status',
+  checkedCount: '{{checkedCount}} of {{tentCount}} tents checked',
+  explanation: 'Where we can’t read a tent’s page, we say so. You can always look for yourself.',
+  outdated: 'Last updated {{time}}',
+  notChecked: 'Not being checked',
+  live: 'Live',
+  checked: 'Checked',
+  freeCount: '{{count}} free',
+  openHint: 'Opens the tent’s booking page',
+  openError: 'Couldn’t open the tent’s page',
+  checkedSecondsAgo: 'Checked {{count}} s ago',
+  checkedAgo: 'Checked {{age}}',
+  unreachableSince: 'Page unreachable since {{time}}',
+  status: {
+    ok: 'Checked',
+    pending: 'Waiting for the first check',
+    unreachable: 'Page unreachable',
+    blocked: 'The tent’s page doesn’t let us check',
+    unrecognized: 'The page has changed and we can’t read it yet',
+    disabled: 'We don’t check this tent at the moment',
+  },
+} as const;
