@@ -2,11 +2,12 @@ import { type DevicePlatform, platformSchema, SECOND_MS } from '@festival-tables
 import { fromKysely, type Job, PgBoss, type Queue, type WorkOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 
-import type { Database } from '../database/database.ts';
+import { createConnectionConfig, type Database } from '../database/database.ts';
 import { buildDeliveryJob, type Delivery, type DeliveryJob, deliveryJobSchema } from './delivery-job.ts';
 
 const BATCH_SIZE = 500;
 const POOL_SIZE = 3;
+const QUERY_TIMEOUT_MS = 10 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Each priority has its own workers, so that retries and summaries never delay a newly opened table. */
@@ -56,7 +57,7 @@ export interface DeliveryQueue {
 /** Starts pg-boss with one queue per platform. pg-boss runs on the database's time, not on the `Clock`. */
 export async function startDeliveryQueue(databaseUrl: string, logger: Logger): Promise<DeliveryQueue> {
   const boss = new PgBoss({
-    connectionString: databaseUrl,
+    ...createConnectionConfig(databaseUrl, QUERY_TIMEOUT_MS),
     max: POOL_SIZE,
     useListenNotify: true,
     schedule: false,
@@ -64,7 +65,7 @@ export async function startDeliveryQueue(databaseUrl: string, logger: Logger): P
     monitorIntervalSeconds: 1,
     maintenanceIntervalSeconds: 30,
   });
-  // Only the message: a worker's error carries its connection's settings.
+  // Only the message: the details of a database error can quote a job's push tokens.
   boss.on('error', (error) => logger.warn({ reason: error.message }, 'Delivery queue failed'));
   boss.on('warning', (warning) => logger.warn({ reason: warning.message }, 'Delivery queue warning'));
 

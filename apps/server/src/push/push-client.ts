@@ -22,14 +22,16 @@ export interface PushClient {
 
 /** An HTTP/2 client for one channel. undici resends the requests that a GOAWAY frame refused. */
 export function createPushClient(origin: string, requestTimeoutMs: number): PushClient {
-  const pool = new Pool(origin, {
+  // undici's Pool documents `useH2c`, but its types lack it. It applies to `http` origins only.
+  const poolOptions: Pool.Options & { useH2c: boolean } = {
+    useH2c: true,
     connections: MAX_CONNECTION_COUNT,
     // Apple asks providers to keep connections open. undici's PING frames detect a dead one.
     keepAliveTimeout: HOUR_MS,
     maxResponseSize: MAX_RESPONSE_BYTES,
-    // `useH2c` applies to `http` origins only.
-    h2Options: { maxConcurrentStreams: MAX_STREAM_COUNT, useH2c: true },
-  });
+    h2Options: { maxConcurrentStreams: MAX_STREAM_COUNT },
+  };
+  const pool = new Pool(origin, poolOptions);
 
   async function sendRequest(options: Dispatcher.RequestOptions): Promise<PushResponse> {
     const { statusCode, headers, body } = await pool.request(options);

@@ -1,4 +1,4 @@
-import type { NotificationData, NotificationText } from '@festival-tables/domain';
+import { ANDROID_CHANNEL_ID, type NotificationData, type NotificationText } from '@festival-tables/domain';
 
 import type { PushMessage } from './push-gateway.ts';
 
@@ -6,9 +6,6 @@ import type { PushMessage } from './push-gateway.ts';
 const MAX_TITLE_LENGTH = 120;
 const MAX_BODY_LENGTH = 160;
 const MAX_GROUP_KEY_LENGTH = 240;
-
-/** The app creates the Android notification channel with this id. */
-const ANDROID_CHANNEL_ID = 'tables';
 
 interface ApnsPayload {
   aps: { alert: NotificationText; sound: string; 'interruption-level': 'time-sensitive' };
@@ -56,5 +53,7 @@ function limitData(data: NotificationData): NotificationData {
 }
 
 function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : `${text.slice(0, maxLength - 1).toWellFormed()}…`;
+  if (text.length <= maxLength) return text;
+  // The cut can leave the first half of a surrogate pair.
+  return `${text.slice(0, maxLength - 1).replace(/\p{Surrogate}$/u, '')}…`;
 }
