@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLanguage } from '../../i18n/use-language';
+import { Separator } from '../../ui/group';
+import { RADIUS, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
+import { ArrivalHighlight } from './arrival-highlight';
+import type { CardRow } from './board-rows';
+import { formatCardLabel } from './card-text';
+import { ListingCard } from './listing-card';
+
+interface BoardCardProps extends CardRow {
+  onOpen: (listingId: string) => void;
+}
+
+export const BoardCard = memo(function BoardCard({ onOpen, ...row }: BoardCardProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <Touchable
+      aria-label={formatCardLabel(row, t, language)}
+      onPress={() => onOpen(row.listingId)}
+      style={[styles.card, row.isFirstOfDay && styles.first, row.isLastOfDay && styles.last]}
+    >
+      {!row.isFirstOfDay && <Separator />}
+      <ListingCard {...row} />
+      {row.isArriving && <ArrivalHighlight key={row.id} />}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SPACING.lg, overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
+  last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
+});

@@ -1,0 +1,133 @@
+import type { Season } from '@festival-tables/domain';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useRouter, useScrollToTop } from 'expo-router';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { type RefreshControlProps, StyleSheet } from 'react-native';
+
+import { SPACING } from '../../ui/tokens';
+import { useMotionDuration } from '../../ui/use-motion-duration';
+import { BoardCard } from './board-card';
+import type { BoardRow } from './board-rows';
+import { DayHeading } from './day-heading';
+import { useHeldValue } from './use-held-value';
+
+// A list that is scrolled keeps its visible rows in position. One at its top shows a new first day.
+const CONTENT_POSITION = { autoscrollToTopThreshold: SPACING.xs };
+
+export interface BoardListHandle {
+  scrollToDate: (date: string) => Promise<void>;
+}
+
+interface BoardListProps {
+  rows: BoardRow[];
+  season: Season;
+  header: ReactElement | null;
+  refreshControl: ReactElement<RefreshControlProps>;
+  onTopDateChange: (date: string) => void;
+  ref: Ref<BoardListHandle>;
+}
+
+export function BoardList({
+  rows: latestRows,
+  season,
+  header,
+  refreshControl,
+  onTopDateChange,
+  ref,
+}: BoardListProps): ReactNode {
+  const router = useRouter();
+  const isAnimated = useMotionDuration() > 0;
+  const listRef = useRef<FlashListRef<BoardRow>>(null);
+  const isScrollingToDate = useRef(false);
+  useScrollToTop(listRef);
+
+  // A refresh waits until the finger lifts. A native scroll cancels the touch, so dragging is tracked too.
+  const [isTouched, setIsTouched] = useState(false);
+  const [isDragged, setIsDragged] = useState(false);
+  const rows = useHeldValue(latestRows, isTouched || isDragged);
+
+  const headingIndices = useMemo(
+    () => rows.flatMap((row, index) => (row.type === 'heading' ? [index] : [])),
+    [rows],
+  );
+
+  useImperativeHandle(ref, () => ({
+    scrollToDate: async (date) => {
+      const index = rows.findIndex((row) => row.date === date);
+      isScrollingToDate.current = true;
+      // One point further, so that rounding cannot leave the previous day's heading sticky.
+      await listRef.current?.scrollToIndex({ index, animated: isAnimated, viewOffset: 1 });
+      isScrollingToDate.current = false;
+    },
+  }));
+
+  const handleStickyIndexChange = (index: number): void => {
+    // The index is -1 above the first heading.
+    const row = rows[Math.max(index, 0)];
+    if (row && !isScrollingToDate.current) onTopDateChange(row.date);
+  };
+
+  const handleDragEnd = (): void => {
+    setIsDragged(false);
+    // No touch event follows if the list recycled the touched view during the drag.
+    setIsTouched(false);
+  };
+
+  const openListing = useCallback(
+    (id: string) => router.navigate({ pathname: '/listing/[id]', params: { id } }),
+    [router],
+  );
+
+  const renderRow = useCallback<ListRenderItem<BoardRow>>(
+    ({ item, target }) =>
+      item.type === 'heading' ? (
+        <DayHeading {...item} season={season} isSticky={target === 'StickyHeader'} />
+      ) : (
+        <BoardCard {...item} onOpen={openListing} />
+      ),
+    [season, openListing],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getRowId}
+      getItemType={getRowType}
+      ListHeaderComponent={header}
+      stickyHeaderIndices={headingIndices}
+      onLoad={() => handleStickyIndexChange(0)}
+      onChangeStickyIndex={handleStickyIndexChange}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      refreshControl={refreshControl}
+      onTouchStart={() => setIsTouched(true)}
+      onTouchEnd={() => setIsTouched(false)}
+      onTouchCancel={() => setIsTouched(false)}
+      onScrollBeginDrag={() => setIsDragged(true)}
+      onScrollEndDrag={handleDragEnd}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function getRowId(row: BoardRow): string {
+  return row.id;
+}
+
+function getRowType(row: BoardRow): string {
+  return row.type;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.xl },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconSource } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/tokens';
+
+interface FactRowProps {
+  icon: IconSource;
+  label: string;
+  /** Follows the label, or wraps below it. */
+  value?: string;
+  /** Goes below the label. */
+  children?: ReactNode;
+}
+
+export function FactRow({ icon, label, value, children }: FactRowProps): ReactNode {
+  return (
+    <View accessible style={styles.row}>
+      <Icon source={icon} size={20} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <Text variant="detail" color="secondaryText">
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text variant="detailStrong" style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </View>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
+  content: { flex: 1, gap: SPACING.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  value: { flexShrink: 1 },
+});

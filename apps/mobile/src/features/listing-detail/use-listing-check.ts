@@ -1,0 +1,62 @@
+import type { ListingNotificationData } from '@festival-tables/domain';
+import { useIsFocused, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../../ui/toast-context';
+import { useFeed } from '../feed/feed-provider';
+import { checkNotifiedListing } from '../notification-routing/check-notified-listing';
+
+type CheckState = 'loading' | 'checked' | 'unverified';
+
+interface ListingCheck {
+  checkState: CheckState;
+  retryCheck: () => void;
+}
+
+/**
+ * Fetches the feed when Table detail opens from a notification, or from a link to a listing that the cached
+ * feed lacks (`isListingMissing`). A notification's table that is gone leads to the Board.
+ */
+export function useListingCheck(
+  notification: ListingNotificationData | null,
+  isListingMissing: boolean,
+): ListingCheck {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const showToast = useShowToast();
+  const { refresh } = useFeed();
+  const [checkState, setCheckState] = useState<CheckState>(
+    notification || isListingMissing ? 'loading' : 'checked',
+  );
+
+  const handleGone = useEffectEvent(() => {
+    // Leaving would also close a screen that a later notification opened on top.
+    if (!isFocused) {
+      setCheckState('checked');
+      return;
+    }
+    router.dismissTo('/');
+    showToast({ message: t('listingDetail.goneNotice') });
+  });
+
+  useEffect(() => {
+    if (checkState !== 'loading') return;
+    let isCurrent = true;
+    if (notification) {
+      void checkNotifiedListing(notification, refresh).then((availability) => {
+        if (!isCurrent) return;
+        if (availability === 'gone') handleGone();
+        else setCheckState(availability === 'open' ? 'checked' : 'unverified');
+      });
+    } else {
+      void refresh().then((feed) => setCheckState(feed ? 'checked' : 'unverified'));
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [checkState, notification, refresh]);
+
+  return { checkState, retryCheck: () => setCheckState('loading') };
+}

@@ -1,0 +1,31 @@
+import { usePathname, useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useServices } from '../../services/services-context';
+import { getNotificationRoute } from './notification-route';
+
+const SHEET_PATHNAMES = ['/filters', '/tent-status'];
+
+/** Opens the screen of each tapped notification. It must mount after the navigator. */
+export function NotificationRouter(): null {
+  const router = useRouter();
+  const pathname = usePathname();
+  const { notifications } = useServices();
+
+  const handleTap = useEffectEvent((data: unknown) => {
+    const route = getNotificationRoute(data);
+    if (route.pathname === '/listing/[id]') {
+      // A screen pushed onto a sheet would be presented as another sheet.
+      if (SHEET_PATHNAMES.includes(pathname)) router.dismiss();
+      router.push(route);
+    } else if (router.canDismiss()) {
+      router.dismissTo(route);
+    } else {
+      router.navigate(route);
+    }
+  });
+
+  useEffect(() => notifications.subscribeToTaps((data) => handleTap(data)), [notifications]);
+
+  return null;
+}
