@@ -12,7 +12,7 @@ const FRIDAY_INDEX = 4;
 /** The chance that a weekday's midday shift has a free table. */
 const OFFER_PROBABILITIES: Record<PortalType, number> = {
   'festzelt-api': 0.6,
-  'festzelt-livewire': 0.34,
+  'festzelt-livewire': 0.38,
   kaefer: 0.4,
 };
 
@@ -89,7 +89,8 @@ function omitFreeAreas(shift: SimulatedShift, listedShifts: SimulatedShift[]): S
 
 /** Compares a shift with a weekday's midday. */
 function getRelativeSupply({ date, label }: SimulatedShift): number {
-  const dayFactor = getWeekdayIndex(date) >= FRIDAY_INDEX ? 0.3 : 1;
-  if (label === 'Abend') return 0.2 * dayFactor;
-  return label === 'Nachmittag' ? 0.6 * dayFactor : dayFactor;
+  const isWeekend = getWeekdayIndex(date) >= FRIDAY_INDEX;
+  if (label === 'Abend') return isWeekend ? 0.02 : 0.2;
+  if (label === 'Nachmittag') return isWeekend ? 0.2 : 0.6;
+  return isWeekend ? 0.4 : 1;
 }

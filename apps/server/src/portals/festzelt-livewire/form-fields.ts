@@ -13,14 +13,9 @@ export function readSelectOptions($: CheerioAPI, field: string): SelectOption[] 
   if (select.length === 0) return null;
 
   return select
-    .find('option')
+    .find('option:not([value=""], [disabled], optgroup[disabled] > option)')
     .toArray()
-    .map((element) => $(element))
-    .filter(
-      (option) =>
-        option.attr('value') !== '' && option.closest('option[disabled], optgroup[disabled]').length === 0,
-    )
-    .map((option) => ({ value: option.attr('value'), label: option.text().replaceAll(/\s+/g, ' ').trim() }));
+    .map((option) => ({ value: $(option).attr('value'), label: $(option).text().trim() }));
 }
 
 /**
