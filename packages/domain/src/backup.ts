@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { type Alert, alertSchema, validateAlert } from './alert.ts';
 import { type CriteriaScope, restrictCriteria } from './criteria-scope.ts';
-import { toTimestamp } from './festival-time.ts';
+import { criteriaSchema } from './criteria.ts';
+import { timestampSchema, toTimestamp } from './festival-time.ts';
 import { parseJson } from './json.ts';
 
 export const MAX_BACKUP_BYTE_COUNT = 1_000_000;
@@ -10,15 +11,27 @@ export const MAX_BACKUP_BYTE_COUNT = 1_000_000;
 const BACKUP_FORMAT = 'alerts-backup';
 const BACKUP_VERSION = 1;
 
+/** More than fit in `MAX_BACKUP_BYTE_COUNT` as valid alerts. It bounds the time that a crafted file takes. */
+const MAX_ENTRY_COUNT = 10_000;
+
 const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
   // Entries are parsed one by one, so that an invalid entry does not cost the others.
-  alerts: z.array(z.unknown()),
+  alerts: z.array(z.unknown()).max(MAX_ENTRY_COUNT),
 });
 export type Backup = z.infer<typeof backupSchema>;
 
-export type BackupSkipReason = 'duplicate' | 'outOfScope' | 'invalid' | 'limit';
+// Only the fields that decide what an alert does are required. A missing list is never read as "all".
+const entrySchema = criteriaSchema.extend({
+  enabled: alertSchema.shape.enabled,
+  name: alertSchema.shape.name.default(null),
+  createdAt: timestampSchema.nullable().catch(null),
+  lastTriggeredAt: timestampSchema.nullable().catch(null),
+});
+
+export const BACKUP_SKIP_REASONS = ['duplicate', 'outOfScope', 'invalid', 'limit'] as const;
+type BackupSkipReason = (typeof BACKUP_SKIP_REASONS)[number];
 
 export interface BackupMerge {
   importedAlerts: Alert[];
@@ -47,11 +60,13 @@ export function mergeBackup({
   backup,
   existingAlerts,
   scope,
+  nowMs,
   createAlertId,
 }: {
   backup: Backup;
   existingAlerts: readonly Alert[];
   scope: CriteriaScope;
+  nowMs: number;
   createAlertId: () => string;
 }): BackupMerge {
   const merge: BackupMerge = { importedAlerts: [], skipReasons: [] };
@@ -59,7 +74,7 @@ export function mergeBackup({
   const knownCriteria = existingAlerts.map((alert) => restrictCriteria(alert, scope) ?? alert);
 
   for (const entry of backup.alerts) {
-    const alert = alertSchema.safeParse(entry).data;
+    const alert = entrySchema.safeParse(entry).data;
     if (!alert) {
       merge.skipReasons.push('invalid');
       continue;
@@ -75,8 +90,9 @@ export function mergeBackup({
       continue;
     }
     knownCriteria.push(criteria);
+    const createdAt = alert.createdAt ?? toTimestamp(nowMs);
     // The file's id may belong to an alert that was edited or deleted since the export.
-    merge.importedAlerts.push({ ...alert, ...criteria, id: createAlertId() });
+    merge.importedAlerts.push({ ...alert, ...criteria, createdAt, id: createAlertId() });
   }
   return merge;
 }

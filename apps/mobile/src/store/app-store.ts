@@ -12,8 +12,6 @@ export interface AppStore extends AppData {
   /** True while the user's latest changes exist in memory only. */
   hasSaveFailed: Observable<boolean>;
   retrySave: () => void;
-  /** Stops saving. */
-  close: () => void;
 }
 
 export class NewerSchemaError extends Error {
@@ -54,10 +52,6 @@ export async function openAppStore({
     ...createAppData(userStore, feedStore),
     hasSaveFailed,
     retrySave: userSaveTask.requestRun,
-    close() {
-      void userSaveTask.pause();
-      void feedSaveTask.pause();
-    },
   };
 }
 

@@ -1,28 +1,20 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '../services/services-context';
-import { type AppStore, NewerSchemaError, openAppStore } from './app-store';
+import { type AppStore, openAppStore } from './app-store';
 import { StoreContext } from './store-context';
 
-type LoadState =
-  | { status: 'loading' }
-  | { status: 'loaded'; store: AppStore }
-  | { status: 'failed'; isSchemaNewer: boolean };
-
-/** Renders `children` once the phone's data is loaded. */
+/** Renders `children` once the phone's data is loaded. Throws to the error boundary when it cannot be. */
 export function StoreProvider({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
-  const [state, setState] = useState<LoadState>({ status: 'loading' });
+  const [store, setStore] = useState<AppStore | null>(null);
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
 
   useEffect(() => {
-    if (state.status === 'loaded') return state.store.close;
-    if (state.status === 'failed') return;
-    openAppStore(services).then(
-      (store) => setState({ status: 'loaded', store }),
-      (error: unknown) => setState({ status: 'failed', isSchemaNewer: error instanceof NewerSchemaError }),
-    );
-  }, [services, state]);
+    if (store) return;
+    openAppStore(services).then(setStore, (error: unknown) => setFailure({ error }));
+  }, [services, store]);
 
-  if (state.status !== 'loaded') return null;
-  return <StoreContext value={state.store}>{children}</StoreContext>;
+  if (failure) throw failure.error;
+  return store && <StoreContext value={store}>{children}</StoreContext>;
 }

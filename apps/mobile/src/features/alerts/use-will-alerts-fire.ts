@@ -1,3 +1,5 @@
+import { toFestivalTime } from '@festival-tables/domain';
+
 import { useObservable } from '../../async/observable';
 import { useServices } from '../../services/services-context';
 import { useStoredValue } from '../../store/store-context';
@@ -13,12 +15,11 @@ export function useWillAlertsFire(): boolean {
   const isDeviceRefused = useObservable(account.isDeviceRefused);
   const [feedCache] = useStoredValue('feedCache');
   const alerts = useAlerts();
-  if (permission !== 'granted' || isDeviceRefused) return false;
+  if (permission !== 'granted' || isDeviceRefused || !feedCache) return false;
 
+  const { feed, clockOffsetMs } = feedCache;
+  const today = toFestivalTime(clock.now() + clockOffsetMs, feed.season.timeZone).date;
   return alerts.some(
-    (alert) =>
-      alert.enabled &&
-      alert.serverSyncState === 'synced' &&
-      !(feedCache && getAlertExpiry(alert, feedCache.feed, clock.now() + feedCache.clockOffsetMs)),
+    (alert) => alert.enabled && alert.serverSyncState === 'synced' && !getAlertExpiry(alert, feed, today),
   );
 }

@@ -1,0 +1,1 @@
+export { AlertEditorScreen as default } from '../features/alerts/alert-editor-screen';
