@@ -7,6 +7,8 @@ const UNTRANSPILED_PACKAGES = [
   '@sentry',
   '@shopify/flash-list',
   'eventsource-parser',
+  'fast-check',
+  'pure-rand',
   'moti',
   'phosphor-react-native',
   'standard-navigation',

@@ -1,0 +1,109 @@
+import { buildFeed, buildListing } from '@festival-tables/domain/test/builders';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createFakeNotifications } from '../../dev/fakes/fake-notifications';
+import { advanceTime, pressButton, renderApp } from '../support/render-app';
+
+function launchForFirstTime({
+  url = '/',
+  notifications = createFakeNotifications({ permission: 'undetermined' }),
+} = {}) {
+  const feed = buildFeed({ listings: [buildListing({ id: 'listing-1' })] });
+  return renderApp({ url, services: { feed, notifications, seed: { isOnboardingComplete: false } } });
+}
+
+async function passPanels(panelCount = 3) {
+  for (let index = 0; index < panelCount; index++) await pressButton('Continue');
+}
+
+test.each([
+  [0, 'Every free table, on one board'],
+  [1, 'Be the first to know'],
+  [2, 'You book with the tent'],
+  [3, 'Free tables go fast'],
+])('after %i presses of Continue the only heading is "%s"', async (pressCount, expectedHeading) => {
+  await launchForFirstTime();
+
+  await passPanels(pressCount);
+
+  expect(screen.getByRole('heading')).toHaveTextContent(expectedHeading);
+});
+
+test('mentions crash reporting', async () => {
+  await launchForFirstTime();
+
+  await passPanels(2);
+
+  expect(screen.getByText(/anonymous crash reports/)).toBeOnTheScreen();
+});
+
+test('registers the device after the user allows notifications', async () => {
+  const { services } = await launchForFirstTime();
+  await passPanels();
+
+  await pressButton('Allow notifications');
+  await advanceTime(1000);
+
+  expect(services.accountApi.users[0]?.device?.pushToken).toBe('fake-push-token');
+});
+
+test('opens the Board without a system prompt on Not now', async () => {
+  const { services } = await launchForFirstTime();
+  await passPanels();
+
+  await pressButton('Not now');
+
+  expect(await screen.findByRole('button', { name: /Tent A/ })).toBeOnTheScreen();
+  expect(services.notifications.getPromptCount()).toBe(0);
+});
+
+test('opens the Board after the user declines the system prompt', async () => {
+  await launchForFirstTime({
+    notifications: createFakeNotifications({ permission: 'undetermined', promptAnswer: 'denied' }),
+  });
+  await passPanels();
+
+  await pressButton('Allow notifications');
+
+  expect(await screen.findByRole('button', { name: /Tent A/ })).toBeOnTheScreen();
+});
+
+test('skips the explanation when the permission is already granted', async () => {
+  await launchForFirstTime({ notifications: createFakeNotifications({ permission: 'granted' }) });
+
+  await passPanels();
+
+  expect(await screen.findByRole('button', { name: /Tent A/ })).toBeOnTheScreen();
+});
+
+test('does not appear on the second launch', async () => {
+  const { services, unmount } = await launchForFirstTime();
+  await passPanels();
+  await pressButton('Not now');
+  await advanceTime(0);
+  await unmount();
+
+  await renderApp({ services });
+
+  expect(await screen.findByRole('button', { name: /Tent A/ })).toBeOnTheScreen();
+});
+
+test('opens the link that launched the app afterwards', async () => {
+  await launchForFirstTime({ url: '/listing/listing-1' });
+  await passPanels();
+
+  await pressButton('Not now');
+
+  expect(await screen.findByRole('button', { name: /^Book on/ })).toBeOnTheScreen();
+});
+
+test('opens a link that arrived during onboarding afterwards', async () => {
+  await launchForFirstTime();
+  await act(() => router.navigate('/listing/listing-1'));
+  await passPanels();
+
+  await pressButton('Not now');
+
+  expect(await screen.findByRole('button', { name: /^Book on/ })).toBeOnTheScreen();
+});
