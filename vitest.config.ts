@@ -24,6 +24,8 @@ export default defineConfig({
           expect: { poll: { timeout: 20_000, interval: 20 } },
         },
       },
+      // `expo prebuild` runs in hooks and in tests.
+      { test: { name: 'contract', root: 'e2e/contract', testTimeout: 180_000, hookTimeout: 180_000 } },
     ],
   },
 });

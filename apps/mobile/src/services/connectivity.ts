@@ -1,7 +1,41 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { AppLifecycle } from './app-lifecycle';
 import type { Unsubscribe } from './unsubscribe';
 
 export interface Connectivity {
   /** True until the phone is known to be offline. */
   isOnline: () => boolean;
   subscribe: (onChange: () => void) => Unsubscribe;
+}
+
+export function createNativeConnectivity(apiUrl: string, appLifecycle: AppLifecycle): Connectivity {
+  // Android reports reachability itself. On iOS netinfo probes a URL, by default one of Google's.
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/healthz`,
+    // Any response proves a connection: a 502 means that the server is down, not that the phone is offline.
+    reachabilityTest: () => Promise.resolve(true),
+  });
+
+  let isOnline = true;
+  const listeners = new Set<() => void>();
+
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const wasOnline = isOnline;
+    isOnline = isConnected !== false && isInternetReachable !== false;
+    if (isOnline !== wasOnline) listeners.forEach((listener) => listener());
+  });
+
+  // iOS sends no network events to a suspended app.
+  appLifecycle.subscribe(() => {
+    if (appLifecycle.isInForeground()) void NetInfo.refresh();
+  });
+
+  return {
+    isOnline: () => isOnline,
+    subscribe: (onChange) => {
+      listeners.add(onChange);
+      return () => listeners.delete(onChange);
+    },
+  };
 }

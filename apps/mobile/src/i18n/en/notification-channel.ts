@@ -1,0 +1,1 @@
+export const notificationChannel = { name: 'Free tables' } as const;
