@@ -6,15 +6,15 @@ import type { Database } from '../database/database.ts';
 const MAX_NOTIFICATIONS_PER_WINDOW = 5;
 const WINDOW_DURATION_MS = 10 * MINUTE_MS;
 
-/** The SQL form of `matchesCriteria`, for a row of `alerts`. */
+/** The SQL form of `matchesCriteria`, for a row of `alerts`. Its expressions are those of the GIN index. */
 export function buildMatchPredicate(
   listing: Pick<Listing, 'tentId' | 'date' | 'slot' | 'bookingType'>,
 ): RawBuilder<boolean> {
   return sql<boolean>`
-    (tent_ids = '{}' or tent_ids @> array[${listing.tentId}])
-    and (dates = '{}' or dates @> array[${listing.date}])
-    and (slots = '{}' or slots @> array[${listing.slot}])
-    and (booking_types = '{}' or booking_types @> array[${listing.bookingType}])
+    wildcard_if_empty(tent_ids) && array[${listing.tentId}, '*']
+    and wildcard_if_empty(dates) && array[${listing.date}, '*']
+    and wildcard_if_empty(slots) && array[${listing.slot}, '*']
+    and wildcard_if_empty(booking_types) && array[${listing.bookingType}, '*']
   `;
 }
 
@@ -70,8 +70,9 @@ export async function fireMatchingAlerts(
       where activity.alert_key not in (select alert_key from already_fired)
       returning user_id, alert_id, alert_key, window_ends_at, window_match_count
     ),
-    notified_users as (
-      select distinct user_id from fired where window_match_count <= ${MAX_NOTIFICATIONS_PER_WINDOW}
+    outcomes as (
+      select *, min(window_match_count) over (partition by user_id) > ${MAX_NOTIFICATIONS_PER_WINDOW} as is_withheld
+      from fired
     ),
     opening as (
       insert into openings (alert_keys) select array_agg(alert_key) from fired having count(*) > 0 returning id
@@ -83,12 +84,14 @@ export async function fireMatchingAlerts(
     saved_summaries as (
       insert into pending_summaries as summary (due_at, user_id, alert_id, opening_ids)
       select window_ends_at, user_id, alert_id, array[opening.id]
-      from fired, opening
-      where not exists (select from notified_users where notified_users.user_id = fired.user_id)
+      from outcomes, opening
+      where is_withheld
       on conflict (due_at, user_id, alert_id) do update set
         opening_ids = summary.opening_ids || excluded.opening_ids
     )
-    select push_token, platform, language from notified_users join devices using (user_id)
+    select push_token, platform, language
+    from (select distinct user_id from outcomes where not is_withheld) as notified_users
+    join devices using (user_id)
   `.execute(transaction);
   return rows;
 }

@@ -14,7 +14,7 @@ const textArbitrary = fc
 test.each([
   ['APNs', buildApnsPayload],
   ['FCM', buildFcmPayload],
-])('no text makes an %s payload larger than 4,096 bytes', (_channel, buildPayload) => {
+])('no text makes an %s payload larger than 4,096 bytes', async (_channel, buildPayload) => {
   const property = fc.property(textArbitrary, textArbitrary, textArbitrary, (title, body, groupKey) => {
     const data = { listingId: '0123456789abcdef', groupKey, openedAt: TEST_NOW };
 
@@ -23,7 +23,7 @@ test.each([
     expect(Buffer.byteLength(JSON.stringify(payload))).toBeLessThanOrEqual(4096);
   });
 
-  fc.assert(property, { seed: PROPERTY_SEED, numRuns: 500 });
+  await fc.assert(property, { seed: PROPERTY_SEED, numRuns: 500 });
 });
 
 test('truncates a title between characters', () => {

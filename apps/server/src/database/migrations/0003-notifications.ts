@@ -1,6 +1,20 @@
 import { type Kysely, sql } from 'kysely';
 
 export async function createNotificationTables(database: Kysely<unknown>): Promise<void> {
+  // With a wildcard for "every value", one index scan intersects all four criteria. Without `fastupdate`,
+  // no request to save an alert has to merge the index's pending list.
+  await sql`
+    create function wildcard_if_empty(selected_values text[]) returns text[] immutable parallel safe
+    return case when selected_values = '{}' then '{*}' else selected_values end;
+
+    create index alerts_criteria_index on alerts using gin (
+      wildcard_if_empty(tent_ids),
+      wildcard_if_empty(dates),
+      wildcard_if_empty(slots),
+      wildcard_if_empty(booking_types)
+    ) with (fastupdate = off) where enabled;
+  `.execute(database);
+
   // No foreign key refers to `alerts`: its row locks would make the Alert API wait for a fan-out, and
   // deadlock with a user's deletion. deleteObsoleteRecords removes the rows of deleted alerts instead.
   // The low fillfactor leaves room to update a row within its page, without an index write.
