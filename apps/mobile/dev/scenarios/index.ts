@@ -1,9 +1,9 @@
-import type { Scenario } from './scenario';
 import { ALERT_SCENARIOS } from './alerts';
 import { BOARD_SCENARIOS } from './board';
 import { FILTERS_SCENARIOS } from './filters';
 import { LISTING_DETAIL_SCENARIOS } from './listing-detail';
 import { ONBOARDING_SCENARIOS } from './onboarding';
+import type { Scenario } from './scenario';
 import { SETTINGS_SCENARIOS } from './settings';
 import { TENT_STATUS_SCENARIOS } from './tent-status';
 import { WIDGET_SCENARIOS } from './widget';
