@@ -16,7 +16,7 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 module.exports = {
-  // The first test of a file loads every route, and on a cold cache transforms it too.
+  // React Native loads its components on first use, which on a cold cache includes transforming them.
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

@@ -15,7 +15,7 @@ export function createPreviewServices(apiUrl: string): Omit<Services, 'notificat
   return {
     accountApi: createHttpAccountApi(apiUrl),
     appLifecycle: createNativeAppLifecycle(),
-    browser: { openUrl: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')) },
+    browser: { openUrl: (url) => runAsync(() => window.open(url, '_blank', 'noopener')) },
     clock: { now: () => Date.now() },
     connectivity: createBrowserConnectivity(),
     errorReporter: {
@@ -33,6 +33,11 @@ export function createPreviewServices(apiUrl: string): Omit<Services, 'notificat
     createUuid: randomUUID,
     getLanguage: getDeviceLanguage,
   };
+}
+
+function runAsync(callback: () => void): Promise<void> {
+  callback();
+  return Promise.resolve();
 }
 
 function ignoreCall(): undefined {
@@ -54,8 +59,8 @@ function createBrowserConnectivity(): Connectivity {
 function createLocalSecureStorage(): SecureStorage {
   return {
     getItem: (key) => Promise.resolve(localStorage.getItem(key)),
-    setItem: (key, value) => Promise.resolve(localStorage.setItem(key, value)),
-    deleteItem: (key) => Promise.resolve(localStorage.removeItem(key)),
+    setItem: (key, value) => runAsync(() => localStorage.setItem(key, value)),
+    deleteItem: (key) => runAsync(() => localStorage.removeItem(key)),
   };
 }
 
@@ -68,7 +73,7 @@ function createLocalStorePersistence(): StorePersistence {
           if (json !== null) store.setJson(json);
           return Promise.resolve();
         },
-        save: () => Promise.resolve(localStorage.setItem(name, store.getJson())),
+        save: () => runAsync(() => localStorage.setItem(name, store.getJson())),
       }),
   };
 }

@@ -6,7 +6,7 @@ import { createFakeClock } from '../fakes/fake-clock';
 import { createOfflineServices } from '../fakes/offline-services';
 import type { Scenario, ScenarioStep } from './scenario';
 
-const FILTER = buildCriteria({ dates: ['2026-09-21', '2026-09-22'], slots: ['evening'] });
+const FILTER = buildCriteria({ dates: ['2026-09-21', '2026-09-22'], slots: ['midday'] });
 
 function pressSaveAsAlert(t: TFunction): ScenarioStep[] {
   return [{ action: 'press', role: 'button', name: t('filters.saveAsAlert') }];

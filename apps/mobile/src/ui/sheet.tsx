@@ -17,7 +17,11 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** The root of a route presented as `formSheet`. The sheet starts below the status bar. */
+/**
+ * The root of a route presented as `formSheet`. The sheet starts below the status bar on both platforms.
+ * On iOS, react-native-screens stretches a scroll view over the whole sheet if it is the sheet's direct child
+ * or its first descendant. The header and the non-collapsable views of `Screen` prevent that.
+ */
 export function Sheet({ title, accessory, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();

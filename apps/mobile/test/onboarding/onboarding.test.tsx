@@ -1,6 +1,7 @@
 import { buildFeed, buildListing } from '@festival-tables/domain/test/builders';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 
 import { createFakeNotifications } from '../../dev/fakes/fake-notifications';
 import { advanceTime, pressButton, renderApp } from '../support/render-app';
@@ -28,6 +29,15 @@ test.each([
   await passPanels(pressCount);
 
   expect(screen.getByRole('heading')).toHaveTextContent(expectedHeading);
+});
+
+test('follows a swipe to the next panel', async () => {
+  await launchForFirstTime();
+
+  const contentOffset = { x: Dimensions.get('window').width, y: 0 };
+  await fireEvent.scroll(screen.getByTestId('onboarding-pager'), { nativeEvent: { contentOffset } });
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Be the first to know');
 });
 
 test('mentions crash reporting', async () => {

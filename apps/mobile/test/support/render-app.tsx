@@ -1,9 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { createFakeServices, type FakeServiceOverrides } from '../../dev/fakes/create-fake-services';
 import { ServicesProvider } from '../../src/features/app-shell/services-provider';
+
+const ROUTE_DIRECTORY = './src/app';
+
+// On a cold cache, transforming the app takes longer than a test may. Loading has no timeout out here.
+const loadRoute = getMockContext(ROUTE_DIRECTORY);
+for (const routePath of loadRoute.keys()) loadRoute(routePath);
 
 interface RenderAppOptions {
   url?: string;
@@ -14,7 +20,7 @@ interface RenderAppOptions {
 /** Renders the whole app on fake services and fake timers, and lets it finish launching. */
 export async function renderApp({ url = '/', services: overrides }: RenderAppOptions = {}) {
   const services = createFakeServices(overrides);
-  const { getPathname, getSearchParams, unmount } = await renderRouter('./src/app', {
+  const { getPathname, getSearchParams, unmount } = await renderRouter(ROUTE_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
   });

@@ -1,4 +1,4 @@
-import { isDateInSeason, isWeekendDate, listRemainingDates, type Season } from '@festival-tables/domain';
+import { isWeekendDate, listRemainingDates, type Season } from '@festival-tables/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,12 +18,10 @@ export function DaysSection({ season, nowMs, selectedDates, onChange }: DaysSect
   const { t } = useTranslation();
   const remainingDates = listRemainingDates(season, nowMs);
   const weekendDates = remainingDates.filter(isWeekendDate);
-  // The calendar cannot show a date of an earlier season, so the first change drops it.
-  const seasonDates = selectedDates.filter((date) => isDateInSeason(date, season));
-  const canAddWeekends = weekendDates.some((date) => !seasonDates.includes(date));
+  const canAddWeekends = weekendDates.some((date) => !selectedDates.includes(date));
 
   const shortcut = canAddWeekends
-    ? { label: t('filters.weekends'), onPress: () => onChange([...seasonDates, ...weekendDates]) }
+    ? { label: t('filters.weekends'), onPress: () => onChange([...selectedDates, ...weekendDates]) }
     : { label: t('filters.clearDays'), onPress: () => onChange([]), isDisabled: selectedDates.length === 0 };
 
   return (
@@ -31,8 +29,8 @@ export function DaysSection({ season, nowMs, selectedDates, onChange }: DaysSect
       <SeasonCalendar
         season={season}
         selectableDates={remainingDates}
-        selectedDates={seasonDates}
-        onToggleDate={(date) => onChange(toggleValue(seasonDates, date))}
+        selectedDates={selectedDates}
+        onToggleDate={(date) => onChange(toggleValue(selectedDates, date))}
       />
     </Section>
   );

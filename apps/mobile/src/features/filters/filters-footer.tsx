@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   buttons: { gap: SPACING.sm },
   horizontal: { flexDirection: 'row' },
   // Takes the remaining width, so that neither button moves when the count changes.
-  applyButton: { flex: 1 },
+  applyButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });

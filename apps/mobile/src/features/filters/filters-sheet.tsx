@@ -4,8 +4,8 @@ import {
   type Criteria,
   EMPTY_CRITERIA,
   type FeedSnapshot,
-  isDateInSeason,
   matchesCriteria,
+  restrictCriteria,
 } from '@festival-tables/domain';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,8 @@ function FilterEditor({ feed }: { feed: FeedSnapshot }): ReactNode {
   const showToast = useShowToast();
   const closeScreen = useCloseScreen();
   const [filter, setFilter] = useStoredValue('filter');
-  const [draft, setDraft] = useState(() => removeUnknownValues(filter, feed));
+  // The form has no controls for the dates and tents of an earlier season.
+  const [draft, setDraft] = useState(() => restrictCriteria(filter, feed) ?? EMPTY_CRITERIA);
   const [error, setError] = useState<AlertValidationError | null>(null);
 
   function changeDraft(criteria: Criteria): void {
@@ -100,13 +101,4 @@ function FilterEditor({ feed }: { feed: FeedSnapshot }): ReactNode {
       </ScreenScrollView>
     </Sheet>
   );
-}
-
-/** A filter from an earlier season can hold dates and tents that the form has no control for. */
-function removeUnknownValues(filter: Criteria, { season, tents }: FeedSnapshot): Criteria {
-  return {
-    ...filter,
-    dates: filter.dates.filter((date) => isDateInSeason(date, season)),
-    tentIds: filter.tentIds.filter((tentId) => tents.some((tent) => tent.id === tentId)),
-  };
 }

@@ -23,8 +23,6 @@ export function TentList({ tents, selectedIds, onChange }: TentListProps): React
   const listedTents = tents
     .filter((tent) => tent.active || selectedIds.includes(tent.id))
     .sort((left, right) => left.sortOrder - right.sortOrder);
-  // The list cannot show a tent that the feed no longer has, so the first change drops it.
-  const listedIds = selectedIds.filter((tentId) => tents.some((tent) => tent.id === tentId));
   return (
     <Group>
       <TentOption
@@ -37,7 +35,7 @@ export function TentList({ tents, selectedIds, onChange }: TentListProps): React
           key={tent.id}
           label={tent.name}
           isSelected={selectedIds.includes(tent.id)}
-          onPress={() => onChange(toggleValue(listedIds, tent.id))}
+          onPress={() => onChange(toggleValue(selectedIds, tent.id))}
         />
       ))}
     </Group>

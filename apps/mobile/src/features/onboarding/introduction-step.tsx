@@ -77,6 +77,7 @@ export function IntroductionStep({ onFinish }: { onFinish: () => void }): ReactN
     >
       <ScrollView
         ref={pagerRef}
+        testID="onboarding-pager"
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

@@ -10,9 +10,17 @@ import { useTheme } from '../../ui/use-theme';
 
 /** A card that floats above the lozenges. A smaller `scale` moves it into the distance. */
 export function FloatingCard({ scale = 1, children }: { scale?: number; children: ReactNode }): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface, transform: [{ scale }] }]}>{children}</View>
+    <View
+      style={[
+        styles.card,
+        isDark && styles.outlined,
+        { backgroundColor: colors.surface, transform: [{ scale }] },
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -39,6 +47,8 @@ export function AlertCard({ tentName }: { tentName: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.group, overflow: 'hidden', boxShadow: '0 8px 24px rgba(3, 16, 40, 0.35)' },
+  // A shadow does not show on a dark ground.
+  outlined: { borderWidth: 1, borderColor: 'rgba(255, 255, 255, 0.18)' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: 14 },
   texts: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Illustration } from '../../ui/illustrations/illustration';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import type { CardContent } from '../board/board-rows';
 import { ListingCard } from '../board/listing-card';
@@ -50,11 +51,16 @@ const EVENING_TABLE: CardContent = {
 };
 
 export function BoardPicture(): ReactNode {
+  // Cards are taller in these layouts, and three would shrink until they were unreadable.
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <FloatingCard scale={0.9}>
-        <ListingCard {...MIDDAY_TABLE} />
-      </FloatingCard>
+      {!isNarrowScreen && !isLargeText && (
+        <FloatingCard scale={0.9}>
+          <ListingCard {...MIDDAY_TABLE} />
+        </FloatingCard>
+      )}
       <FloatingCard scale={0.95}>
         <ListingCard {...AFTERNOON_TABLE} />
       </FloatingCard>

@@ -11,7 +11,7 @@ export const filters: Translation<typeof english> = {
   booking: 'Buchung',
   tents: 'Zelte',
   allTents: 'Alle',
-  apply: 'Zeigen',
+  apply: 'Anwenden',
   tableCount_one: '{{count}} Tisch',
   tableCount_other: '{{count}} Tische',
   saveAsAlert: 'Alarm anlegen',

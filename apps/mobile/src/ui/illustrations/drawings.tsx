@@ -29,7 +29,7 @@ export function BellDrawing({ ink, tint }: DrawingProps): ReactNode {
       <Path d="M110 35c-25 0-40 19-40 44 0 22-4 32-13 43h106c-9-11-13-21-13-43 0-25-15-44-40-44z" />
       <Path d="m88 76 8 13-8 13-8-13zM132 76l8 13-8 13-8-13z" fill={tint} />
       <Path d="m110 70 11 19-11 19-11-19z" fill={ink} />
-      <Rect x={50} y={122} width={120} height={13} rx={6.5} />
+      <Rect transform="translate(50 122)" width={120} height={13} rx={6.5} />
       <Path d="M52 44a62 62 0 0 0-11 34M34 34a84 84 0 0 0-13 38" fill="none" />
       <Path d="M168 44a62 62 0 0 1 11 34M186 34a84 84 0 0 1 13 38" fill="none" />
     </>
@@ -52,10 +52,10 @@ export function CloudDrawing({ ink, tint }: DrawingProps): ReactNode {
 export function CalendarDrawing({ ink, tint }: DrawingProps): ReactNode {
   return (
     <>
-      <Rect x={44} y={36} width={132} height={114} rx={14} />
+      <Rect transform="translate(44 36)" width={132} height={114} rx={14} />
       <Path d="M44 66V50a14 14 0 0 1 14-14h104a14 14 0 0 1 14 14v16z" fill={ink} />
-      <Rect x={70} y={23} width={10} height={26} rx={5} />
-      <Rect x={140} y={23} width={10} height={26} rx={5} />
+      <Rect transform="translate(70 23)" width={10} height={26} rx={5} />
+      <Rect transform="translate(140 23)" width={10} height={26} rx={5} />
       <Path
         d="m69 80 8 11-8 11-8-11zM96 80l8 11-8 11-8-11zM69 114l8 11-8 11-8-11zM151 114l8 11-8 11-8-11z"
         fill={tint}
