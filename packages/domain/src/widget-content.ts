@@ -26,7 +26,7 @@ const TEXTS = {
     instant: 'sofort',
     tent: 'Zelt',
     tents: 'Zelte',
-    updated: 'Aktualisiert',
+    updated: 'Stand',
     asOf: 'Stand',
     season: 'Saison',
     uncheckedCaption: 'Im Moment',

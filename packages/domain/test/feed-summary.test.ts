@@ -21,7 +21,7 @@ describe('summarizeFeed', () => {
 
   test.each([
     ['en', '1 free · 1 instant · 1 tent', 'Updated 09:41', 'As of 19 Sep, 09:41'],
-    ['de', '1 frei · 1 sofort · 1 Zelt', 'Aktualisiert 09:41', 'Stand 19. Sep, 09:41'],
+    ['de', '1 frei · 1 sofort · 1 Zelt', 'Stand 09:41', 'Stand 19. Sep, 09:41'],
   ])('writes the texts in %s and in Munich time', (language, headline, updatedText, staleText) => {
     const { content } = summarize({ listings: OPEN_LISTINGS });
 

@@ -33,7 +33,7 @@ describe.each([
   });
 
   test('opens a listing', async () => {
-    await openLink('festivaltables://listing/b1');
+    await openLink('festivaltables:///listing/b1');
 
     expect(screen.getByRole('heading', { name: 'Tent B' })).toBeOnTheScreen();
   });

@@ -64,7 +64,7 @@ test('acceptance 12: an added Android widget shows "42 free · 17 instant · 9 t
 describe('content', () => {
   test.each([
     ['en', ['42', 'free', '17 instant · 9 tents', 'Updated 09:41']],
-    ['de', ['42', 'frei', '17 sofort · 9 Zelte', 'Aktualisiert 09:41']],
+    ['de', ['42', 'frei', '17 sofort · 9 Zelte', 'Stand 09:41']],
   ])('the small widget shows the counts in %s', async (language, expectedTexts) => {
     respondWith(SAMPLE_SUMMARY);
 

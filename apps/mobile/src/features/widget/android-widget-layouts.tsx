@@ -101,12 +101,15 @@ interface NoticeProps extends Size {
 
 export function Notice({ notice, isMedium, width, height }: NoticeProps): ReactElement {
   const iconSize = Math.min(30, height / 4);
-  const titleSize = isMedium ? 25 : Math.min(20, width / 6.5);
+  const titleSize = isMedium ? fitFontSize(notice.title, width, 25) : Math.min(20, width / 6.5);
   return (
     <FlexWidget style={{ width, height, justifyContent: 'space-between' }}>
       <SvgWidget svg={buildIconSvg(notice.icon)} style={{ width: iconSize, height: iconSize }} />
       <FlexWidget>
-        <Line text={notice.caption} style={{ color: FOREGROUND.secondary, fontSize: titleSize * 0.72 }} />
+        <Line
+          text={notice.caption}
+          style={{ color: FOREGROUND.secondary, fontSize: Math.max(11, titleSize * 0.72) }}
+        />
         <TextWidget
           text={notice.title}
           maxLines={2}

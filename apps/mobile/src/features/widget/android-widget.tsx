@@ -9,7 +9,7 @@ import { MediumCounts, Notice, type NoticeContent, SmallCounts } from './android
 import { buildBackgroundSvg } from './widget-svg';
 import { BOARD_URL } from './widget-constants';
 
-const PADDING = 14;
+const MAX_PADDING = 14;
 const MIN_MEDIUM_WIDTH = 240;
 const TEXTS = { en: englishTexts, de: germanTexts };
 
@@ -24,7 +24,8 @@ interface AndroidWidgetProps {
 
 export function AndroidWidget(props: AndroidWidgetProps): ReactElement {
   const { colorScheme, width, height } = props;
-  const { body, accessibilityLabel } = buildBody(props);
+  const padding = Math.min(MAX_PADDING, width / 10, height / 10);
+  const { body, accessibilityLabel } = buildBody(props, padding);
   return (
     <OverlapWidget
       clickAction="OPEN_URI"
@@ -33,7 +34,7 @@ export function AndroidWidget(props: AndroidWidgetProps): ReactElement {
       style={{ width, height }}
     >
       <SvgWidget svg={buildBackgroundSvg(width, height, colorScheme)} style={{ width, height }} />
-      <FlexWidget style={{ width, height, padding: PADDING }}>{body}</FlexWidget>
+      <FlexWidget style={{ width, height, padding }}>{body}</FlexWidget>
     </OverlapWidget>
   );
 }
@@ -44,8 +45,11 @@ interface WidgetBody {
   accessibilityLabel: string;
 }
 
-function buildBody({ summary, language, nowMs, width, height }: AndroidWidgetProps): WidgetBody {
-  const size = { width: width - 2 * PADDING, height: height - 2 * PADDING };
+function buildBody(
+  { summary, language, nowMs, width, height }: AndroidWidgetProps,
+  padding: number,
+): WidgetBody {
+  const size = { width: width - 2 * padding, height: height - 2 * padding };
   const isMedium = width >= MIN_MEDIUM_WIDTH;
 
   function buildNoticeBody(notice: NoticeContent): WidgetBody {
