@@ -1,17 +1,18 @@
 import { mkdir, writeFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { type Browser, type BrowserContext, chromium } from '@playwright/test';
+import { chromium } from '@playwright/test';
 
-import type { ScenarioStep } from '../../apps/mobile/dev/scenarios/scenario.ts';
+import type { ScenarioStep } from '../../apps/mobile/dev/scenarios/scenario-step.ts';
 import { getChromiumLaunchOptions } from '../support/chromium.ts';
 import { startPreviewServer } from '../support/preview-server.ts';
-import { captureVariant, DEVICES, type Screenshot, type Variant } from './capture-scenario.ts';
+import { captureScenario, DEVICES, type ScenarioImages, type Variant } from './capture-scenario.ts';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const LANGUAGES = ['en', 'de'];
-const WORKER_COUNT = 2;
+const WORKER_COUNT = Math.min(4, availableParallelism());
 
 declare function describeScenarios(language: string): { name: string; steps: ScenarioStep[] }[];
 
@@ -19,7 +20,7 @@ const { positionals: filters } = parseArgs({ allowPositionals: true });
 const server = await startPreviewServer({ EXPO_PUBLIC_DEV_MODE: 'scenarios' });
 const browser = await chromium.launch(getChromiumLaunchOptions());
 try {
-  const scenarios = await listScenarios(browser);
+  const scenarios = await listScenarios();
   if (scenarios.size === 0) throw new Error(`No scenario name contains ${filters.join(' or ')}`);
   // The workers share one iterator, so each scenario goes to one of them.
   const queue = scenarios.entries();
@@ -30,7 +31,7 @@ try {
 }
 
 /** Returns the variants of each scenario whose name contains one of `filters`. */
-async function listScenarios(browser: Browser): Promise<Map<string, Variant[]>> {
+async function listScenarios(): Promise<Map<string, Variant[]>> {
   const page = await browser.newPage();
   page.on('pageerror', (error) => console.error(error));
   await page.goto(server.url);
@@ -50,18 +51,9 @@ async function listScenarios(browser: Browser): Promise<Map<string, Variant[]>> 
 }
 
 async function captureScenarios(queue: Iterable<[string, Variant[]]>): Promise<void> {
-  const context = await browser.newContext({ deviceScaleFactor: 2 });
-  // Time stands still between steps, so a toast or countdown looks the same on any machine.
-  await context.clock.install({ time: 0 });
-  await context.clock.pauseAt(60_000);
-
   for (const [name, variants] of queue) {
     try {
-      const screenshots: Screenshot[] = [];
-      for (const variant of variants) {
-        screenshots.push(...(await captureVariant(context, `${server.url}/?scenario=${name}`, variant)));
-      }
-      await writeScreenshots(context, name, screenshots);
+      await writeImages(name, await captureScenario(browser, `${server.url}/?scenario=${name}`, variants));
       console.log(`screenshots/${name}.png`);
     } catch (error) {
       console.error(`Scenario ${name} failed:`, error);
@@ -70,23 +62,11 @@ async function captureScenarios(queue: Iterable<[string, Variant[]]>): Promise<v
   }
 }
 
-/** Writes each variant to `<name>/`, and a contact sheet of all of them to `<name>.png`. */
-async function writeScreenshots(
-  context: BrowserContext,
-  name: string,
-  screenshots: Screenshot[],
-): Promise<void> {
+/** Writes each screenshot to `<name>/`, and the contact sheet to `<name>.png`. */
+async function writeImages(name: string, { screenshots, contactSheet }: ScenarioImages): Promise<void> {
   await mkdir(path.join(OUTPUT_DIRECTORY, name), { recursive: true });
   for (const screenshot of screenshots) {
     await writeFile(path.join(OUTPUT_DIRECTORY, name, `${screenshot.name}.png`), screenshot.png);
   }
-
-  const images = screenshots.map(
-    ({ width, png }) => `<img width="${width}" src="data:image/png;base64,${png.toString('base64')}">`,
-  );
-  const style = 'display: inline-grid; grid-template-columns: repeat(4, auto); gap: 12px; padding: 12px';
-  const page = await context.newPage();
-  await page.setContent(`<main style="${style}; background: #889">${images.join('')}</main>`);
-  await page.locator('main').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`), scale: 'css' });
-  await page.close();
+  await writeFile(path.join(OUTPUT_DIRECTORY, `${name}.png`), contactSheet);
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { ScenarioStep } from '../../apps/mobile/dev/scenarios/scenario.ts';
+import type { ScenarioStep } from '../../apps/mobile/dev/scenarios/scenario-step.ts';
 
 const DRAG_STEP_COUNT = 10;
 

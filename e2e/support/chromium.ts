@@ -8,7 +8,12 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-    args: ['--disable-background-networking', '--disable-component-update', '--font-render-hinting=none'],
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-gpu',
+      '--font-render-hinting=none',
+    ],
   };
 }
 

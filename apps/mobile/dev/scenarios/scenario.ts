@@ -3,19 +3,9 @@ import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 
 import type { FakeServiceOverrides } from '../fakes/create-fake-services';
+import type { ScenarioStep } from './scenario-step';
 
-interface StepTarget {
-  role: 'button' | 'checkbox' | 'heading' | 'link' | 'switch' | 'tab' | 'textbox';
-  /** A part of the accessible name. The first match is used. */
-  name: string;
-}
-
-/** A user's action. `drag` moves sideways by `distance` points and holds, to show a swipe. */
-export type ScenarioStep =
-  | ({ action: 'press' | 'scrollTo' } & StepTarget)
-  | ({ action: 'type'; text: string } & StepTarget)
-  | ({ action: 'drag'; distance: number } & StepTarget)
-  | { action: 'waitForText'; text: string };
+export type { ScenarioStep };
 
 /** A state of the app, for `npm run dev:app` and `npm run screenshots`. */
 export interface Scenario {

@@ -20,7 +20,7 @@ export function LozengeBackground(): ReactNode {
             <Stop offset="1" stopColor={colors.header} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Path d={LOZENGE_PATH} fill={colors.onHeader} fillOpacity={0.12} />
+        <Path d={LOZENGE_PATH} fill={colors.onHeader} fillOpacity={0.09} />
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
     </View>
