@@ -59,9 +59,9 @@ export function buildLargeFeed(listingCount: number, nowMs = TEST_NOW_MS): FeedS
     const shift = shifts[(index * 331) % shifts.length];
     if (!shift) throw new RangeError('The sample season has no shifts');
     const passIndex = Math.floor(index / shifts.length);
-    const maxAreaCount = DETAILED_TENT_IDS.includes(shift.tentId) ? 25 : 3;
-    const areas = listAreaNames(1 + ((index * 7) % maxAreaCount));
-    for (const listing of buildShiftListings({ ...shift, areas, seenMinutesAgo: index % 6 }, nowMs)) {
+    const maxAreaCount = DETAILED_TENT_IDS.includes(shift.tentId) ? 25 : 4;
+    const areas = listAreaNames(1 + (((index * 13) % 29) % maxAreaCount));
+    for (const listing of buildShiftListings({ ...shift, areas, seenMinutesAgo: index % 7 }, nowMs)) {
       const shiftLabel = passIndex === 0 ? listing.shiftLabel : `${listing.shiftLabel} ${passIndex + 1}`;
       listings.push({ ...listing, id: listings.length.toString(16).padStart(16, '0'), shiftLabel });
     }

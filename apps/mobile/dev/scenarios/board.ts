@@ -1,4 +1,4 @@
-import { DAY_MS, type FeedSnapshot, MINUTE_MS, SECOND_MS, type TentStatus } from '@festival-tables/domain';
+import { DAY_MS, type FeedSnapshot, MINUTE_MS, type TentStatus } from '@festival-tables/domain';
 import { buildAlert, buildCriteria, TEST_NOW_MS } from '@festival-tables/domain/test/builders';
 
 import type { FakeServiceOverrides } from '../fakes/create-fake-services';
@@ -25,16 +25,10 @@ function serveAtItsTime(feed: FeedSnapshot): FakeServiceOverrides {
   return { feed, clock: createFakeClock(Date.parse(feed.generatedAt)) };
 }
 
-function serveNewListing(): FakeServiceOverrides {
-  const clock = createFakeClock();
-  const feed = buildSampleFeed();
-  const feedSource = createFakeFeedSource(feed, clock);
-  setTimeout(() => {
-    const shift = { tentId: 'augustiner', date: '2026-09-19', ...SAMPLE_SHIFTS.evening, areas: ['Boxen'] };
-    const listings = buildShiftListings({ ...shift, seenMinutesAgo: 0, openedMinutesAgo: 0 }, clock.now());
-    feedSource.publishFeed(buildFestivalFeed([...feed.listings, ...listings], clock.now()));
-  }, 2 * SECOND_MS);
-  return { clock, feedSource };
+function buildFeedWithNewListing(): FeedSnapshot {
+  const shift = { tentId: 'augustiner', date: '2026-09-19', ...SAMPLE_SHIFTS.evening, areas: ['Boxen'] };
+  const listings = buildShiftListings({ ...shift, seenMinutesAgo: 0, openedMinutesAgo: 0 }, TEST_NOW_MS);
+  return buildFestivalFeed([...buildSampleFeed().listings, ...listings]);
 }
 
 function buildUncheckedFeed(status: TentStatus): FeedSnapshot {
@@ -51,11 +45,7 @@ export const BOARD_SCENARIOS: Scenario[] = [
     createServices: () => ({ feed: buildLargeFeed(700) }),
     steps: () => [{ action: 'press', role: 'button', name: '23' }],
   },
-  {
-    name: 'board-new-row',
-    createServices: serveNewListing,
-    steps: () => [{ action: 'waitForText', text: 'Augustiner-Festhalle' }],
-  },
+  { name: 'board-new-row', createServices: () => ({ feed: buildFeedWithNewListing() }) },
   {
     name: 'board-filtered',
     createServices: () => ({

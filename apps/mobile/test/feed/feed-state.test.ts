@@ -64,6 +64,18 @@ describe('order of snapshots', () => {
     });
   });
 
+  test('the late response to an earlier request is not taken for a clock that went back', async () => {
+    const { feedSource, refresh } = await startFeedController();
+    const earlierRequest = Promise.withResolvers();
+    jest.spyOn(feedSource, 'fetchFeed').mockReturnValueOnce(earlierRequest.promise);
+    const earlierRefresh = refresh();
+    await refresh();
+
+    earlierRequest.resolve({ feed: EARLIER_FEED, serverTimeMs: TEST_NOW_MS - HOUR_MS });
+
+    expect((await earlierRefresh)?.generatedAt).toBe('2026-09-19T07:41:00.000Z');
+  });
+
   test('the late failure of an earlier request does not hide a success', async () => {
     const { feedSource, refresh, getState } = await startFeedController();
     const earlierRequest = Promise.withResolvers();

@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/use-language';
 import { Separator } from '../../ui/group';
@@ -24,8 +24,12 @@ export const BoardCard = memo(function BoardCard({ onOpen, ...row }: BoardCardPr
       onPress={() => onOpen(row.listingId)}
       style={[styles.card, row.isFirstOfDay && styles.first, row.isLastOfDay && styles.last]}
     >
-      {!row.isFirstOfDay && <Separator />}
       <ListingCard {...row} />
+      {!row.isFirstOfDay && (
+        <View style={styles.separator}>
+          <Separator />
+        </View>
+      )}
       {row.isArriving && <ArrivalHighlight key={row.id} />}
     </Touchable>
   );
@@ -33,6 +37,8 @@ export const BoardCard = memo(function BoardCard({ onOpen, ...row }: BoardCardPr
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: SPACING.lg, overflow: 'hidden' },
+  // It takes no height, because FlashList ignores a change of one point when it recycles a row.
+  separator: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: RADIUS.group, borderTopRightRadius: RADIUS.group },
   last: { borderBottomLeftRadius: RADIUS.group, borderBottomRightRadius: RADIUS.group },
 });

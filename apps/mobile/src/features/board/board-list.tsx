@@ -14,7 +14,6 @@ import {
 import { type RefreshControlProps, StyleSheet } from 'react-native';
 
 import { SPACING } from '../../ui/tokens';
-import { useMotionDuration } from '../../ui/use-motion-duration';
 import { BoardCard } from './board-card';
 import type { BoardRow } from './board-rows';
 import { DayHeading } from './day-heading';
@@ -45,7 +44,6 @@ export function BoardList({
   ref,
 }: BoardListProps): ReactNode {
   const router = useRouter();
-  const isAnimated = useMotionDuration() > 0;
   const listRef = useRef<FlashListRef<BoardRow>>(null);
   const isScrollingToDate = useRef(false);
   useScrollToTop(listRef);
@@ -64,8 +62,9 @@ export function BoardList({
     scrollToDate: async (date) => {
       const index = rows.findIndex((row) => row.date === date);
       isScrollingToDate.current = true;
-      // One point further, so that rounding cannot leave the previous day's heading sticky.
-      await listRef.current?.scrollToIndex({ index, animated: isAnimated, viewOffset: 1 });
+      // A jump, as from a section index. It goes one point further, so that rounding cannot leave the
+      // previous day's heading sticky.
+      await listRef.current?.scrollToIndex({ index, animated: false, viewOffset: 1 });
       isScrollingToDate.current = false;
     },
   }));

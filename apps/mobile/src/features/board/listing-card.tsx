@@ -9,7 +9,7 @@ import { SPACING } from '../../ui/tokens';
 import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import type { CardContent } from './board-rows';
-import { formatCardAge, formatCardDetails, formatHours, formatStartTime } from './card-text';
+import { formatCardAge, formatCardDetails, formatHours } from './card-text';
 
 /** The longest tent name is a single word, which has to shrink where it cannot wrap. */
 const MIN_NAME_FONT_SCALE = 0.6;
@@ -46,57 +46,61 @@ export function ListingCard(card: CardContent): ReactNode {
     </Text>
   );
 
-  return (
-    <View style={[styles.card, background, !isLargeText && styles.columns]}>
-      {isLargeText ? (
-        <Text variant="time">{formatHours(card)}</Text>
-      ) : (
-        <View style={styles.timeColumn}>
-          <Text variant="time">{formatStartTime(card)}</Text>
-          <Text variant="detail" color="secondaryText">
-            {card.endTime}
-          </Text>
-        </View>
-      )}
-      {isLargeText || isNarrowScreen ? (
-        <View style={[styles.lines, !isLargeText && styles.fill]}>
-          {name}
-          {details}
-          <View style={[styles.line, styles.statusLine]}>
-            {chip}
-            {age}
-          </View>
-        </View>
-      ) : (
-        <View style={[styles.lines, styles.fill]}>
-          <View style={styles.line}>
+  const timeColumn = (
+    <View style={styles.timeColumn}>
+      <Text variant="time">
+        {card.isTimeEstimated && <Text variant="captionStrong">~</Text>}
+        {card.startTime}
+      </Text>
+      <Text variant="detail" color="secondaryText">
+        {card.endTime}
+      </Text>
+    </View>
+  );
+
+  if (isLargeText || isNarrowScreen) {
+    return (
+      <View style={[styles.card, background]}>
+        <View style={!isLargeText && styles.columns}>
+          {isLargeText ? <Text variant="time">{formatHours(card)}</Text> : timeColumn}
+          <View style={[styles.lines, styles.flexible]}>
             {name}
-            {chip}
-          </View>
-          <View style={[styles.line, styles.baseline]}>
             {details}
-            {age}
           </View>
         </View>
-      )}
+        <View style={[styles.line, styles.statusLine]}>
+          {chip}
+          {age}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.card, styles.columns, background]}>
+      {timeColumn}
+      <View style={[styles.lines, styles.fill]}>
+        <View style={styles.line}>
+          {name}
+          {chip}
+        </View>
+        <View style={[styles.line, styles.baseline]}>
+          {details}
+          {age}
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md, gap: 2 },
+  card: { paddingHorizontal: SPACING.md, paddingVertical: 11 },
   columns: { flexDirection: 'row', gap: SPACING.sm },
-  timeColumn: { minWidth: 56, gap: 2 },
+  timeColumn: { minWidth: 57, gap: 1 },
   fill: { flex: 1 },
-  lines: { gap: 2 },
-  line: {
-    minHeight: 20,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
-  baseline: { alignItems: 'baseline', paddingTop: 1 },
-  statusLine: { flexWrap: 'wrap', paddingTop: SPACING.xs },
   flexible: { flexShrink: 1 },
+  lines: { gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
+  baseline: { alignItems: 'baseline' },
+  statusLine: { flexWrap: 'wrap', paddingTop: 6 },
 });

@@ -68,9 +68,9 @@ export function createFeedController(
     if (stopLiveUpdates) pollTimer = setTimeout(() => void refresh(), delayMs);
   }
 
-  function handleResponse(response: FeedResponse): void {
+  function handleResponse(response: FeedResponse, isLatestRequest: boolean): void {
     let { feed } = state.get();
-    if (shouldReplaceFeed(feed, response)) {
+    if (shouldReplaceFeed(feed, response, isLatestRequest)) {
       clockOffsetMs = response.serverTimeMs - clock.now();
       if (response.feed !== feed) cache.set({ feed: response.feed, clockOffsetMs });
       feed = response.feed;
@@ -92,7 +92,8 @@ export function createFeedController(
   async function refresh(after?: string): Promise<FeedSnapshot | null> {
     const requestNumber = ++requestCount;
     try {
-      handleResponse(await feedSource.fetchFeed(after));
+      const response = await feedSource.fetchFeed(after);
+      handleResponse(response, requestNumber === requestCount);
       return state.get().feed;
     } catch (error) {
       // Of overlapping requests, the last one decides whether the feed is failing.

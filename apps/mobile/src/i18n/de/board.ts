@@ -24,8 +24,8 @@ export const board: Translation<typeof english> = {
   },
   card: {
     areas: '{{areaCount}} Bereiche',
-    seats_one: '{{count}} Platz',
-    seats_other: '{{count}} Plätze',
+    seats_one: '{{count}}\u00a0Platz',
+    seats_other: '{{count}}\u00a0Plätze',
     seen: '{{age}} gesehen',
     seenNow: 'eben gesehen',
     new: 'Neu',

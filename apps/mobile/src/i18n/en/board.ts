@@ -21,8 +21,8 @@ export const board = {
   },
   card: {
     areas: '{{areaCount}} areas',
-    seats_one: '{{count}} seat',
-    seats_other: '{{count}} seats',
+    seats_one: '{{count}}\u00a0seat',
+    seats_other: '{{count}}\u00a0seats',
     seen: 'seen {{age}}',
     seenNow: 'seen just now',
     new: 'New',
@@ -42,7 +42,8 @@ export const board = {
   empty: {
     title: 'No open tables right now — set an alert',
     message: 'We keep checking day and night, and tell you when a table comes free.',
-    filteredMessage: 'Nothing for {{criteria}}. We keep checking and tell you when a table comes free.',
+    filteredMessage:
+      'Nothing for {{criteria}}. We keep checking, and can tell you the moment a table comes free.',
     beforeSeasonMessage:
       'The festival runs {{season}}. The tents take reservations months ahead, and we’re already checking.',
     setAlert: 'Set an alert',
