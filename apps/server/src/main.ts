@@ -2,12 +2,12 @@ import { SECOND_MS } from '@festival-tables/domain';
 import closeWithGrace from 'close-with-grace';
 
 import { createSystemClock } from './clock.ts';
-import { ConfigurationError } from './configuration/configuration-error.ts';
 import { parseEnvironment } from './configuration/environment.ts';
 import { loadFestival } from './configuration/festival.ts';
 import { loadPushGateways } from './configuration/push-gateways.ts';
 import { createLogger } from './monitoring/logger.ts';
 import { createSentryErrorReporter } from './monitoring/sentry-error-reporter.ts';
+import { runCommand } from './run-command.ts';
 import { startServer } from './start-server.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
@@ -61,10 +61,4 @@ async function runServer(): Promise<void> {
   shutdown.close();
 }
 
-try {
-  await runServer();
-} catch (error) {
-  if (!(error instanceof ConfigurationError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+await runCommand(runServer);

@@ -36,6 +36,12 @@ const proxyListSchema = z
     "must list the proxies' IP addresses or CIDR ranges, separated by commas",
   );
 
+const portalEnvironmentSchema = z.object({
+  CONTACT_URL: requiredSchema.pipe(httpUrlSchema).transform((url) => new URL(url).href),
+  FESTIVAL_FILE: z.string().default(DEFAULT_FESTIVAL_FILE),
+  KAEFER_API_KEY: z.string().optional(),
+});
+
 const environmentSchema = z
   .object({
     DATABASE_URL: requiredSchema.pipe(
@@ -45,12 +51,11 @@ const environmentSchema = z
       MIN_SESSION_SECRET_LENGTH,
       `must have at least ${MIN_SESSION_SECRET_LENGTH} characters`,
     ),
-    CONTACT_URL: requiredSchema.pipe(httpUrlSchema).transform((url) => new URL(url).href),
+    ...portalEnvironmentSchema.shape,
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(3000),
     TRUST_PROXY: proxyListSchema.optional(),
     METRICS_PORT: portSchema.optional(),
-    FESTIVAL_FILE: z.string().default(DEFAULT_FESTIVAL_FILE),
     APNS_KEY_FILE: z.string().optional(),
     APNS_KEY_ID: z.string().optional(),
     APNS_TEAM_ID: z.string().optional(),
@@ -58,7 +63,6 @@ const environmentSchema = z
     APNS_ORIGIN: httpUrlSchema.default('https://api.push.apple.com'),
     FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
     FCM_ORIGIN: httpUrlSchema.default('https://fcm.googleapis.com'),
-    KAEFER_API_KEY: z.string().optional(),
     SENTRY_DSN: httpUrlSchema.regex(/^https?:\/\/\w+(:\w*)?@.+\/\d+$/, 'must be a Sentry DSN').optional(),
   })
   .superRefine((environment, context) => {
@@ -77,12 +81,23 @@ const environmentSchema = z
   });
 export type Environment = z.infer<typeof environmentSchema>;
 
-/** An empty value counts as unset. Throws a one-line `ConfigurationError` that names each bad variable. */
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  const setVariables = Object.entries(variables).filter(([, value]) => value?.trim());
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(setVariables));
-  if (data) return data;
+  return parseVariables(environmentSchema, variables);
+}
 
-  const reasons = error.issues.map(({ path, message }) => [...path, message].join(' '));
+/** Parses only the variables that reading a portal needs. */
+export function parsePortalEnvironment(
+  variables: NodeJS.ProcessEnv,
+): z.infer<typeof portalEnvironmentSchema> {
+  return parseVariables(portalEnvironmentSchema, variables);
+}
+
+/** An empty value counts as unset. Throws a one-line `ConfigurationError` that names each bad variable. */
+function parseVariables<Values>(schema: z.ZodType<Values>, variables: NodeJS.ProcessEnv): Values {
+  const setVariables = Object.entries(variables).filter(([, value]) => value?.trim());
+  const result = schema.safeParse(Object.fromEntries(setVariables));
+  if (result.success) return result.data;
+
+  const reasons = result.error.issues.map(({ path, message }) => [...path, message].join(' '));
   throw new ConfigurationError(`Invalid configuration: ${reasons.join('; ')}. See .env.example.`);
 }

@@ -75,7 +75,7 @@ export function startFeedEvents({ clock, logger, metrics }: FeedEventsOptions): 
         streams.delete(stream);
         metrics.eventStreams.dec();
       });
-      // The first write also sends the response's headers.
+      // Some proxies and clients pass the headers on only with the first bytes of the body.
       stream.write(HEARTBEAT);
     },
 
@@ -87,7 +87,8 @@ export function startFeedEvents({ clock, logger, metrics }: FeedEventsOptions): 
     async stop() {
       isStopped = true;
       await Promise.all([sender.stop(), heartbeat.stop()]);
-      for (const stream of streams) stream.end();
+      // `end` would wait for the answer of a phone that has lost its network.
+      for (const stream of streams) stream.destroy();
     },
   };
 }

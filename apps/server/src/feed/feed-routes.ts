@@ -53,7 +53,7 @@ export function addFeedRoutes(app: FastifyInstance, { feedPublisher, feedEvents 
         response: { 200: { content: { 'text/event-stream': { schema: z.string() } } } },
       },
     },
-    (_request, reply) => {
+    (request, reply) => {
       if (!feedEvents.hasCapacity()) {
         throw new ProblemError('too_many_streams', 'This instance accepts no more event streams.');
       }
@@ -63,7 +63,10 @@ export function addFeedRoutes(app: FastifyInstance, { feedPublisher, feedEvents 
       for (const [name, value] of Object.entries(reply.getHeaders())) {
         if (value !== undefined) reply.raw.setHeader(name, value);
       }
-      feedEvents.addStream(reply.raw);
+      // Without chunked encoding the body is the rest of the connection, and an event is one socket write.
+      reply.raw.removeHeader('transfer-encoding');
+      reply.raw.flushHeaders();
+      feedEvents.addStream(request.socket);
     },
   );
 

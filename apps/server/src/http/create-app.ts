@@ -32,6 +32,7 @@ import { ProblemError } from './problem.ts';
 /** The largest valid body, an alert with every list at its limit, has under 6 KB. */
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+const TIMEOUT_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
 interface AppOptions {
   database: Database;
@@ -62,6 +63,7 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy: options.trustProxy,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    http: { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS },
     // A request on an open connection is still served during shutdown.
     return503OnClosing: false,
     frameworkErrors: handleError,
