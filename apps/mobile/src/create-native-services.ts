@@ -15,6 +15,7 @@ import { createHttpAccountApi } from './services/http-account-api';
 import { createHttpFeedSource } from './services/http-feed-source';
 import { getDeviceLanguage } from './services/language';
 import { createNativeNotifications } from './services/notifications';
+import { createNativeScreenReader } from './services/screen-reader';
 import { createNativeSecureStorage } from './services/secure-storage';
 import type { Services } from './services/services';
 import { createNativeSharing } from './services/sharing';
@@ -38,6 +39,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: AppSettings): Servic
         ? createAndroidHomeWidget({ apiUrl, clock, getLanguage: getDeviceLanguage })
         : createIosHomeWidget(),
     notifications: createNativeNotifications(createI18n(getDeviceLanguage()).t('notificationChannel.name')),
+    screenReader: createNativeScreenReader(),
     secureStorage: createNativeSecureStorage(),
     sharing: createNativeSharing(),
     storePersistence: createSqliteStorePersistence(),

@@ -22,12 +22,19 @@ const backupSchema = z.object({
 });
 export type Backup = z.infer<typeof backupSchema>;
 
+const optionalTimestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((value) => toTimestamp(Date.parse(value)))
+  .pipe(timestampSchema)
+  .nullable()
+  .catch(null);
+
 // Only the fields that decide what an alert does are required. A missing list is never read as "all".
 const entrySchema = criteriaSchema.extend({
   enabled: alertSchema.shape.enabled,
   name: alertSchema.shape.name.default(null),
-  createdAt: timestampSchema.nullable().catch(null),
-  lastTriggeredAt: timestampSchema.nullable().catch(null),
+  createdAt: optionalTimestampSchema,
+  lastTriggeredAt: optionalTimestampSchema,
 });
 
 export const BACKUP_SKIP_REASONS = ['duplicate', 'outOfScope', 'invalid', 'limit'] as const;

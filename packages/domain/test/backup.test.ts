@@ -77,6 +77,12 @@ describe('mergeBackup', () => {
     expect(mergeEntries([entry]).importedAlerts).toEqual([buildAlert({ id: NEW_ID })]);
   });
 
+  test('converts a time with an offset to UTC', () => {
+    const merge = mergeEntries([buildAlert({ createdAt: '2026-09-01T12:00:00+02:00' })]);
+
+    expect(merge.importedAlerts).toMatchObject([{ createdAt: '2026-09-01T10:00:00.000Z' }]);
+  });
+
   test('imports an entry whose id belongs to another alert', () => {
     const merge = mergeEntries([buildAlert({ slots: ['midday'] })], [buildAlert({ slots: ['evening'] })]);
 

@@ -12,6 +12,7 @@ import {
 import { createFakeFeedSource, type FakeFeedSource } from './fake-feed-source';
 import { createFakeFilePicker, type FakeFilePicker } from './fake-file-picker';
 import { createFakeNotifications, type FakeNotifications } from './fake-notifications';
+import { createFakeScreenReader } from './fake-screen-reader';
 import { createFakeSecureStorage, type FakeSecureStorage } from './fake-secure-storage';
 import {
   createFakeStorePersistence,
@@ -52,6 +53,7 @@ export function createFakeServices({ feed, seed, ...overrides }: FakeServiceOver
     feedSource: createFakeFeedSource(feed ?? buildSampleFeed(clock.now()), clock),
     filePicker: createFakeFilePicker(),
     notifications: createFakeNotifications(),
+    screenReader: createFakeScreenReader(),
     secureStorage: createFakeSecureStorage(),
     storePersistence: createFakeStorePersistence({ isOnboardingComplete: true, ...seed }),
     createUuid: () => `00000000-0000-4000-a000-${String(++uuidCount).padStart(12, '0')}`,

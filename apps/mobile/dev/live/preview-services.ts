@@ -9,6 +9,7 @@ import { getDeviceLanguage } from '../../src/services/language';
 import type { SecureStorage } from '../../src/services/secure-storage';
 import type { Services } from '../../src/services/services';
 import type { StorePersistence } from '../../src/services/store-persistence';
+import { createFakeScreenReader } from '../fakes/fake-screen-reader';
 
 /** The real HTTP services, and browser stand-ins for what only a phone has. */
 export function createPreviewServices(apiUrl: string): Omit<Services, 'notifications'> {
@@ -27,6 +28,7 @@ export function createPreviewServices(apiUrl: string): Omit<Services, 'notificat
     filePicker: { pickFile: uploadFile },
     haptics: { playEffect: ignoreCall },
     homeWidget: { writeCache: () => Promise.resolve() },
+    screenReader: createFakeScreenReader(),
     secureStorage: createLocalSecureStorage(),
     sharing: { shareText: (text) => navigator.clipboard.writeText(text), shareJsonFile: downloadJsonFile },
     storePersistence: createLocalStorePersistence(),

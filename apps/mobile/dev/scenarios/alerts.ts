@@ -29,6 +29,12 @@ function failAlertUpload(alertIndex: number, status: number): FakeServiceOverrid
   );
 }
 
+// The status appears after a second, and the screenshot run advances its clock only between steps.
+const waitForPendingStatus: Scenario['steps'] = (t) => [
+  { action: 'scrollTo', role: 'heading', name: t('alerts.title') },
+  { action: 'waitForText', text: t('alerts.status.pending') },
+];
+
 const LIST_SCENARIOS: Omit<Scenario, 'path'>[] = [
   { name: 'alerts-empty' },
   { name: 'alerts-list', createServices: () => seedAlerts() },
@@ -71,7 +77,7 @@ const LIST_SCENARIOS: Omit<Scenario, 'path'>[] = [
   {
     name: 'alerts-pending',
     createServices: () => failAlertUpload(3, 503),
-    steps: (t) => [{ action: 'waitForText', text: t('alerts.status.pending') }],
+    steps: waitForPendingStatus,
   },
   { name: 'alerts-failed', createServices: () => failAlertUpload(1, 400) },
   {
@@ -110,7 +116,7 @@ const LIST_SCENARIOS: Omit<Scenario, 'path'>[] = [
         })),
       },
     }),
-    steps: (t) => [{ action: 'waitForText', text: t('alerts.status.pending') }],
+    steps: waitForPendingStatus,
   },
   {
     name: 'alerts-storage-full',

@@ -11,6 +11,7 @@ import type { FilePicker } from './file-picker';
 import type { Haptics } from './haptics';
 import type { HomeWidget } from './home-widget';
 import type { Notifications } from './notifications';
+import type { ScreenReader } from './screen-reader';
 import type { SecureStorage } from './secure-storage';
 import type { Sharing } from './sharing';
 import type { StorePersistence } from './store-persistence';
@@ -28,6 +29,7 @@ export interface Services {
   haptics: Haptics;
   homeWidget: HomeWidget;
   notifications: Notifications;
+  screenReader: ScreenReader;
   secureStorage: SecureStorage;
   sharing: Sharing;
   storePersistence: StorePersistence;

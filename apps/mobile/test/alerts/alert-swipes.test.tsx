@@ -1,16 +1,19 @@
 import { buildAlert, buildFeed } from '@festival-tables/domain/test/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { createFakeScreenReader } from '../../dev/fakes/fake-screen-reader';
 import { advanceTime, pressButton, renderApp } from '../support/render-app';
 
 const ALERT = buildAlert();
 const ANIMATION_DURATION_MS = 250;
 
-function renderAlerts() {
-  return renderApp({ url: '/alerts', services: { feed: buildFeed(), seed: { alerts: [ALERT] } } });
+function renderAlerts(screenReader = createFakeScreenReader()) {
+  return renderApp({
+    url: '/alerts',
+    services: { feed: buildFeed(), seed: { alerts: [ALERT] }, screenReader },
+  });
 }
 
 async function swipeRow(translationX: number, finalState: State = State.END) {
@@ -119,8 +122,7 @@ test('a screen reader can pause through an accessibility action', async () => {
 });
 
 test('a screen reader can delete, and has longer to undo', async () => {
-  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
-  await renderAlerts();
+  await renderAlerts(createFakeScreenReader({ isEnabled: true }));
 
   await performAccessibilityAction('delete');
   await advanceTime(15_000);

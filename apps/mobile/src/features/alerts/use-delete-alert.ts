@@ -1,7 +1,6 @@
 import { type Alert, SECOND_MS } from '@festival-tables/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '../../services/services-context';
 import { useShowToast } from '../../ui/toast-context';
@@ -30,12 +29,11 @@ export function useDeleteAlert(): (alert: Alert) => void {
 }
 
 function useIsScreenReaderEnabled(): boolean {
-  const { errorReporter } = useServices();
+  const { screenReader, errorReporter } = useServices();
   const [isEnabled, setIsEnabled] = useState(false);
   useEffect(() => {
-    AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled, errorReporter.reportError);
-    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
-    return () => subscription.remove();
-  }, [errorReporter]);
+    screenReader.isEnabled().then(setIsEnabled, errorReporter.reportError);
+    return screenReader.subscribe(setIsEnabled);
+  }, [screenReader, errorReporter]);
   return isEnabled;
 }
