@@ -8,7 +8,12 @@ import type { NotificationTables } from './tables/notifications.ts';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 4000;
-const DEFAULT_QUERY_TIMEOUT_MS = 60_000;
+
+/** Also the longest time for which a connection that hangs can stall the watcher. */
+const DEFAULT_QUERY_TIMEOUT_MS = 20_000;
+
+/** Releases the locks of an instance that lost its network in a transaction, before its successor needs them. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 8000;
 
 /** A connection pool or a transaction. Names are camelCase in TypeScript and snake_case in SQL. */
 export type Database = Kysely<AccountTables & ListingTables & NotificationTables>;
@@ -18,8 +23,7 @@ export function createConnectionConfig(databaseUrl: string, queryTimeoutMs: numb
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
-    // Releases the row locks of an instance that lost its network in the middle of a transaction.
-    idle_in_transaction_session_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Only in this mode does pg close a connection whose query timed out. Otherwise it returns to the pool.
     pipeline: true,
   };

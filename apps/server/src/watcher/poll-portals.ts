@@ -1,4 +1,4 @@
-import { setMaxListeners } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 
 import { HOUR_MS } from '@festival-tables/domain';
 
@@ -43,6 +43,8 @@ export async function pollPortals(
     await Promise.all(
       groups.map((group) => pollLimiterGroup({ ...group, getDemand: () => demand, context, signal })),
     );
+    // Without any group, the line above returns at once.
+    if (!signal.aborted) await once(signal, 'abort');
   } finally {
     await Promise.all(tasks.map((task) => task.stop()));
     // A former watcher must not keep exporting read times that no longer advance.
