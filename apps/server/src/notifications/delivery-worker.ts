@@ -19,8 +19,11 @@ import {
 import type { DeliveryQueue } from './delivery-queue.ts';
 import { getRetryDelayMs, isRetryPeriodOver } from './retry-policy.ts';
 
-/** Requests that a job starts per turn of the event loop, so that API requests are served in between. */
-const REQUESTS_PER_TURN = 20;
+/**
+ * Requests that a job starts per turn of the event loop. Saving an alert takes about ten turns, so longer turns
+ * show in the API's latency. This does not limit the requests in flight.
+ */
+const REQUESTS_PER_TURN = 4;
 
 interface DeliveryWorkerOptions {
   platform: DevicePlatform;
