@@ -119,6 +119,15 @@ test.each([
   expect(screen.getByText('Tent A')).toBeOnTheScreen();
 });
 
+test('shows no banner above the rows during a touch', async () => {
+  const { services } = await renderListings([TENT_A_LISTING]);
+  await fireEvent(screen.getByText('Tent A'), 'touchStart');
+
+  await act(() => services.connectivity.setOnline(false));
+
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
 test('fetches the feed on a pull', async () => {
   const { services } = await renderListings([TENT_A_LISTING]);
   services.feedSource.setFeed(buildFeed({ listings: [TENT_B_LISTING] }));

@@ -130,7 +130,7 @@ describe('feed error', () => {
 test('claims no count when no tent could be checked', async () => {
   await renderApp({ services: { feed: buildFeed({ tents: [buildTent({ status: 'blocked' })] }) } });
 
-  expect(screen.getByRole('heading', { name: 'We can’t check the tents right now' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'We can’t check the tents' })).toBeOnTheScreen();
   expect(screen.queryByText('tables free')).toBeNull();
 });
 

@@ -93,6 +93,12 @@ describe('facts', () => {
     expect(screen.getByText(/This tent publishes no hours/)).toBeOnTheScreen();
   });
 
+  test('list a few areas with their hours', async () => {
+    await renderDetail([LISTING, buildListing({ id: 'b', area: 'Hausboxe', startTime: '17:30' })]);
+
+    expect(screen.getByText('Balkon 17:00–23:00 Hausboxe 17:30–23:00')).toBeOnTheScreen();
+  });
+
   test('list each of 25 areas', async () => {
     const areaNames = listAreaNames(25);
 

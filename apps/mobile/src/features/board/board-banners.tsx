@@ -15,13 +15,19 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { Banner } from '../../ui/banner';
 import { useWillAlertsFire } from '../alerts/use-will-alerts-fire';
-import { useFeed, useNow } from '../feed/feed-provider';
+import type { FeedStatus } from '../feed/feed-controller';
+import { useNow } from '../feed/feed-provider';
+
+interface ConnectionBannerProps {
+  feed: FeedSnapshot;
+  status: FeedStatus;
+  onRetry: () => void;
+}
 
 /** Says that the board is a cached one, and why. Renders nothing while it is current. */
-export function ConnectionBanner({ feed, onRetry }: { feed: FeedSnapshot; onRetry: () => void }): ReactNode {
+export function ConnectionBanner({ feed, status, onRetry }: ConnectionBannerProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { status } = useFeed();
   const nowMs = useNow();
   const willAlertsFire = useWillAlertsFire();
   if (status !== 'offline' && status !== 'error') return null;

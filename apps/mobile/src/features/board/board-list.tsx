@@ -9,7 +9,6 @@ import {
   useImperativeHandle,
   useMemo,
   useRef,
-  useState,
 } from 'react';
 import { type RefreshControlProps, StyleSheet } from 'react-native';
 
@@ -17,7 +16,7 @@ import { SPACING } from '../../ui/tokens';
 import { BoardCard } from './board-card';
 import type { BoardRow } from './board-rows';
 import { DayHeading } from './day-heading';
-import { useHeldValue } from './use-held-value';
+import type { TouchHandlers } from './use-touch-hold';
 
 // A list that is scrolled keeps its visible rows in position. One at its top shows a new first day.
 const CONTENT_POSITION = { autoscrollToTopThreshold: SPACING.xs };
@@ -31,15 +30,17 @@ interface BoardListProps {
   season: Season;
   header: ReactElement | null;
   refreshControl: ReactElement<RefreshControlProps>;
+  touchHandlers: TouchHandlers;
   onTopDateChange: (date: string) => void;
   ref: Ref<BoardListHandle>;
 }
 
 export function BoardList({
-  rows: latestRows,
+  rows,
   season,
   header,
   refreshControl,
+  touchHandlers,
   onTopDateChange,
   ref,
 }: BoardListProps): ReactNode {
@@ -47,11 +48,6 @@ export function BoardList({
   const listRef = useRef<FlashListRef<BoardRow>>(null);
   const isScrollingToDate = useRef(false);
   useScrollToTop(listRef);
-
-  // A refresh waits until the finger lifts. A native scroll cancels the touch, so dragging is tracked too.
-  const [isTouched, setIsTouched] = useState(false);
-  const [isDragged, setIsDragged] = useState(false);
-  const rows = useHeldValue(latestRows, isTouched || isDragged);
 
   const headingIndices = useMemo(
     () => rows.flatMap((row, index) => (row.type === 'heading' ? [index] : [])),
@@ -73,12 +69,6 @@ export function BoardList({
     // The index is -1 above the first heading.
     const row = rows[Math.max(index, 0)];
     if (row && !isScrollingToDate.current) onTopDateChange(row.date);
-  };
-
-  const handleDragEnd = (): void => {
-    setIsDragged(false);
-    // No touch event follows if the list recycled the touched view during the drag.
-    setIsTouched(false);
   };
 
   const openListing = useCallback(
@@ -109,11 +99,7 @@ export function BoardList({
       onChangeStickyIndex={handleStickyIndexChange}
       maintainVisibleContentPosition={CONTENT_POSITION}
       refreshControl={refreshControl}
-      onTouchStart={() => setIsTouched(true)}
-      onTouchEnd={() => setIsTouched(false)}
-      onTouchCancel={() => setIsTouched(false)}
-      onScrollBeginDrag={() => setIsDragged(true)}
-      onScrollEndDrag={handleDragEnd}
+      {...touchHandlers}
       contentContainerStyle={styles.content}
     />
   );

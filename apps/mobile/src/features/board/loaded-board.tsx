@@ -23,11 +23,12 @@ import { EmptyBoard, UnavailableBoard } from './empty-board';
 import { FeedStatusLine } from './feed-status-line';
 import { FiltersButton } from './filters-button';
 import { useBoardCriteria } from './use-board-criteria';
+import { useHeldValue, useTouchHold } from './use-touch-hold';
 
 export function LoadedBoard({ feed }: { feed: FeedSnapshot }): ReactNode {
   const router = useRouter();
   const { colors } = useTheme();
-  const { openListings } = useFeed();
+  const { openListings, status } = useFeed();
   const nowMs = useNow();
   const { isRefreshing, startRefresh } = useManualRefresh();
   const boardCriteria = useBoardCriteria();
@@ -39,7 +40,15 @@ export function LoadedBoard({ feed }: { feed: FeedSnapshot }): ReactNode {
     () => buildBoardContent(openListings, feed.tents, criteria),
     [openListings, feed.tents, criteria],
   );
-  const rows = useMemo(() => buildBoardRows(sections, feed.tents, nowMs), [sections, feed.tents, nowMs]);
+  const latestRows = useMemo(
+    () => buildBoardRows(sections, feed.tents, nowMs),
+    [sections, feed.tents, nowMs],
+  );
+
+  // Neither new rows nor a banner above them may move the row under a finger.
+  const { isHeld, touchHandlers } = useTouchHold();
+  const rows = useHeldValue(latestRows, isHeld);
+  const bannerStatus = useHeldValue(status, isHeld);
 
   const hasRows = rows.length > 0;
   const seasonPhase = getSeasonPhase(feed.season, nowMs);
@@ -77,7 +86,7 @@ export function LoadedBoard({ feed }: { feed: FeedSnapshot }): ReactNode {
           />
         )}
       </BoardHeader>
-      <ConnectionBanner feed={feed} onRetry={startRefresh} />
+      <ConnectionBanner feed={feed} status={bannerStatus} onRetry={startRefresh} />
       {alert && <AlertBanner alert={alert} feed={feed} onLeave={leaveAlert} />}
     </>
   );
@@ -103,6 +112,7 @@ export function LoadedBoard({ feed }: { feed: FeedSnapshot }): ReactNode {
           season={feed.season}
           header={seasonPhase === 'before' && !alert ? <BeforeSeasonBanner feed={feed} /> : null}
           refreshControl={refreshControl}
+          touchHandlers={touchHandlers}
           onTopDateChange={setTopDate}
         />
       ) : (

@@ -8,8 +8,8 @@ import { SPACING } from '../../ui/tokens';
 interface FactRowProps {
   icon: IconSource;
   label: string;
-  /** Follows the label, or wraps below it. */
-  value?: string;
+  /** Text that follows the label, or wraps below it. */
+  value?: ReactNode;
   /** Goes below the label. */
   children?: ReactNode;
 }
@@ -24,7 +24,7 @@ export function FactRow({ icon, label, value, children }: FactRowProps): ReactNo
             {label}
           </Text>
           {value !== undefined && (
-            <Text variant="detailStrong" style={styles.value}>
+            <Text variant="detailStrong" align="right" style={styles.value}>
               {value}
             </Text>
           )}
@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
   content: { flex: 1, gap: SPACING.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
-  value: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });

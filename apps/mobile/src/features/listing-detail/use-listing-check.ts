@@ -7,6 +7,9 @@ import { useShowToast } from '../../ui/toast-context';
 import { useFeed } from '../feed/feed-provider';
 import { checkNotifiedListing } from '../notification-routing/check-notified-listing';
 
+/** Longer than the default, because the user is still arriving in the app. */
+const GONE_NOTICE_DURATION_MS = 7000;
+
 type CheckState = 'loading' | 'checked' | 'unverified';
 
 interface ListingCheck {
@@ -38,7 +41,7 @@ export function useListingCheck(
       return;
     }
     router.dismissTo('/');
-    showToast({ message: t('listingDetail.goneNotice') });
+    showToast({ message: t('listingDetail.goneNotice'), durationMs: GONE_NOTICE_DURATION_MS });
   });
 
   useEffect(() => {

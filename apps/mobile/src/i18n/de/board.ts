@@ -35,7 +35,7 @@ export const board: Translation<typeof english> = {
   banner: {
     offline: 'Offline — Stand {{time}}',
     alertsFire: 'Deine Alarme bleiben aktiv.',
-    error: 'Aktualisieren fehlgeschlagen',
+    error: 'Nicht aktuell',
     lastUpdated: 'Stand {{time}}',
     alertMatches: 'Treffer für deinen Alarm',
     beforeSeason: 'Das Fest beginnt am {{day}}',
@@ -62,7 +62,7 @@ export const board: Translation<typeof english> = {
     seasonOverMessage: 'Festzeit war {{season}}. Zur nächsten Saison füllt sich die Übersicht wieder.',
     offlineTitle: 'Du bist offline',
     offlineMessage: 'Die Übersicht lädt von selbst, sobald du wieder verbunden bist.',
-    errorTitle: 'Die Übersicht lädt gerade nicht',
+    errorTitle: 'Laden fehlgeschlagen',
     errorMessage: 'Wir versuchen es weiter. Wenn es länger dauert, prüf deine Verbindung.',
   },
 };

@@ -28,17 +28,16 @@ export const listingDetail: Translation<typeof english> = {
   independence: 'Du buchst direkt beim Zelt. Die App ist nicht beteiligt.',
   openFailed: 'Die Seite des Zelts ließ sich nicht öffnen. Versuch es noch einmal oder im anderen Browser.',
   gone: {
-    title: 'Dieser Tisch ist vielleicht schon weg',
-    message: 'Wir sehen ihn auf der Seite des Zelts nicht mehr. Versuchen kannst du es trotzdem.',
+    title: 'Dieser Tisch ist vielleicht weg',
+    message: 'Das Zelt zeigt ihn nicht mehr an. Versuchen kannst du es trotzdem.',
     setAlert: 'Alarm, wenn er wieder frei wird',
-    messageWithAlert:
-      'Wir sehen ihn auf der Seite des Zelts nicht mehr. Falls er wieder frei wird, hast du einen Alarm.',
+    messageWithAlert: 'Das Zelt zeigt ihn nicht mehr an. Falls er wieder frei wird, hast du einen Alarm.',
     endedMessage: 'Seine Zeit ist vorbei.',
   },
   loading: 'Tisch wird geprüft',
   unverified: {
-    title: 'Wir konnten den Tisch nicht prüfen',
-    message: 'Er kann gut noch frei sein. Prüf deine Verbindung und versuch es noch einmal.',
+    title: 'Prüfen fehlgeschlagen',
+    message: 'Der Tisch kann gut noch frei sein. Bist du mit dem Internet verbunden?',
   },
   unknown: {
     title: 'Dieser Tisch ist nicht mehr gelistet',

@@ -52,7 +52,7 @@ export const board = {
     alertTitle: 'Nothing matches this alert right now',
     alertMessage: 'Free tables go quickly. We keep checking for the next one.',
     leaveAlert: 'Back to my board',
-    uncheckedTitle: 'We can’t check the tents right now',
+    uncheckedTitle: 'We can’t check the tents',
     uncheckedMessage: 'Tables may be free that we can’t see. We keep trying, and you can look for yourself.',
     openTentStatus: 'Show the tents’ pages',
     seasonOverTitle: 'Season over',

@@ -26,9 +26,9 @@ export const listingDetail = {
   openFailed: 'Couldn’t open the tent’s page. Try again, or use the other browser.',
   gone: {
     title: 'This table may be gone',
-    message: 'We no longer see it on the tent’s page. You can still try.',
+    message: 'The tent no longer lists it. You can still try.',
     setAlert: 'Alert me if it comes back',
-    messageWithAlert: 'We no longer see it on the tent’s page. You have an alert in case it comes back.',
+    messageWithAlert: 'The tent no longer lists it. You have an alert in case it comes back.',
     endedMessage: 'Its time has passed.',
   },
   loading: 'Checking this table',

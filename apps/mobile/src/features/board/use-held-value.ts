@@ -1,8 +1,0 @@
-import { useState } from 'react';
-
-/** Returns `value`, but while `isHeld` keeps returning the last value from before. */
-export function useHeldValue<Value>(value: Value, isHeld: boolean): Value {
-  const [heldValue, setHeldValue] = useState(value);
-  if (!isHeld && heldValue !== value) setHeldValue(value);
-  return isHeld ? heldValue : value;
-}
