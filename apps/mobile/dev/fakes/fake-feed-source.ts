@@ -9,7 +9,6 @@ export type FeedBehavior = 'respond' | 'fail' | 'hang';
 export interface FakeFeedSource extends FeedSource {
   /** The `after` argument of each request so far. */
   requests: (string | undefined)[];
-  getFeed: () => FeedSnapshot;
   /** Replaces the feed without an event, so the app sees it at its next request. */
   setFeed: (feed: FeedSnapshot) => void;
   /** Replaces the feed and sends a change event. */
@@ -40,7 +39,6 @@ export function createFakeFeedSource(initialFeed: FeedSnapshot, clock: Clock): F
       listeners.add(onChange);
       return () => listeners.delete(onChange);
     },
-    getFeed: () => feed,
     setFeed: (nextFeed) => {
       feed = nextFeed;
     },

@@ -3,8 +3,8 @@ import { buildAlert, buildCriteria, TEST_NOW_MS } from '@festival-tables/domain/
 
 import type { FakeServiceOverrides } from '../fakes/create-fake-services';
 import { createFakeClock } from '../fakes/fake-clock';
-import { createFakeConnectivity } from '../fakes/fake-device-state';
 import { createFakeFeedSource, type FeedBehavior } from '../fakes/fake-feed-source';
+import { createOfflineServices } from '../fakes/offline-services';
 import { buildFestivalFeed, buildLargeFeed, buildSampleFeed } from '../fakes/sample-feeds';
 import { buildShiftListings, SAMPLE_SHIFTS } from '../fakes/sample-listings';
 import type { Scenario } from './scenario';
@@ -73,17 +73,11 @@ export const BOARD_SCENARIOS: Scenario[] = [
   {
     name: 'board-offline',
     createServices: () => ({
-      connectivity: createFakeConnectivity({ isOnline: false }),
+      ...createOfflineServices(),
       seed: { feedCache: EARLIER_FEED_CACHE, alerts: [TEAM_ALERT] },
     }),
   },
-  {
-    name: 'board-offline-without-cache',
-    createServices: () => ({
-      ...serveWithBehavior('fail'),
-      connectivity: createFakeConnectivity({ isOnline: false }),
-    }),
-  },
+  { name: 'board-offline-without-cache', createServices: createOfflineServices },
   {
     name: 'board-error',
     createServices: () => ({ ...serveWithBehavior('fail'), seed: { feedCache: EARLIER_FEED_CACHE } }),

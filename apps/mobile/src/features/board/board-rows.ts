@@ -41,7 +41,7 @@ export interface CardRow extends CardContent {
   isLastOfDay: boolean;
 }
 
-export interface HeadingRow {
+interface HeadingRow {
   type: 'heading';
   id: string;
   date: string;

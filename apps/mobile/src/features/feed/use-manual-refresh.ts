@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useFeed } from './feed-provider';
 
-export interface ManualRefresh {
+interface ManualRefresh {
   /** True during a refresh that the user asked for. Automatic ones show no spinner. */
   isRefreshing: boolean;
   startRefresh: () => void;
