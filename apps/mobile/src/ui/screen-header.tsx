@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, SPACING } from './tokens';
+import { useIsLargeText } from './use-layout-scale';
 
 interface ScreenHeaderProps {
   title: string;
@@ -18,25 +19,28 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, onBack, accessory }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // At large text sizes no room is left between two controls.
+  const isTitleBelow = useIsLargeText() && Boolean(onBack && accessory);
+  const heading = (
+    <Text variant={onBack ? 'subtitle' : 'title'} role="heading" style={styles.title}>
+      {title}
+    </Text>
+  );
   return (
     <View style={[styles.header, { marginTop: insets.top }]}>
-      {onBack && <IconButton icon={CaretLeftIcon} label={t('common.back')} onPress={onBack} />}
-      <Text variant={onBack ? 'subtitle' : 'title'} role="heading" style={styles.title}>
-        {title}
-      </Text>
-      {accessory}
+      <View style={styles.controlLine}>
+        {onBack && <IconButton icon={CaretLeftIcon} label={t('common.back')} onPress={onBack} />}
+        <View style={styles.center}>{!isTitleBelow && heading}</View>
+        {accessory}
+      </View>
+      {isTitleBelow && heading}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: MIN_TOUCH_SIZE + 2 * SPACING.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
-  title: { flex: 1, paddingLeft: SPACING.xs },
+  header: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  controlLine: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  center: { flex: 1 },
+  title: { paddingLeft: SPACING.xs },
 });

@@ -8,6 +8,7 @@ import { Screen } from './screen';
 import { Text } from './text';
 import { SPACING } from './tokens';
 import { useCloseScreen } from './use-close-screen';
+import { useIsLargeText } from './use-layout-scale';
 
 interface SheetProps {
   title: string;
@@ -25,13 +26,17 @@ interface SheetProps {
 export function Sheet({ title, accessory, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
+  const isLargeText = useIsLargeText();
   const header = (
     <View style={styles.header}>
-      <Text variant="subtitle" role="heading" style={styles.title}>
-        {title}
-      </Text>
-      {accessory}
-      <IconButton icon={XIcon} label={t('common.close')} onPress={closeScreen} />
+      <View style={styles.titleLine}>
+        <Text variant="subtitle" role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {!isLargeText && accessory}
+        <IconButton icon={XIcon} label={t('common.close')} onPress={closeScreen} />
+      </View>
+      {isLargeText && accessory}
     </View>
   );
   return (
@@ -43,12 +48,11 @@ export function Sheet({ title, accessory, footer, children }: SheetProps): React
 
 const styles = StyleSheet.create({
   header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
+    alignItems: 'flex-end',
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.xs,
   },
+  titleLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   title: { flex: 1, paddingLeft: SPACING.xs },
 });

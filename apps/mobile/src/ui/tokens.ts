@@ -52,7 +52,9 @@ const DARK_COLORS: Colors = {
   destructiveText: '#FFA399',
   destructiveTint: '#43191C',
   switchTrack: '#62708C',
-  toast: '#2A3550',
+  toast: '#F2F4F8',
+  onToast: '#11203A',
+  toastAction: '#0B5CAD',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

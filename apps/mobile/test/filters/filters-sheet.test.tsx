@@ -174,6 +174,14 @@ describe('before the first feed', () => {
     expect(screen.getByRole('heading', { name: 'This needs a connection' })).toBeOnTheScreen();
   });
 
+  test('says so when Retry fails', async () => {
+    await renderApp({ url: '/filters', services: createOfflineServices() });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Still no connection')).toBeOnTheScreen();
+  });
+
   test('shows the controls once the feed arrives', async () => {
     const { services } = await renderApp({ url: '/filters', services: createOfflineServices() });
 

@@ -1,7 +1,7 @@
 import { buildFeed, buildListing } from '@festival-tables/domain/test/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Dimensions } from 'react-native';
+import { BackHandler, Dimensions, Platform } from 'react-native';
 
 import { createFakeNotifications } from '../../dev/fakes/fake-notifications';
 import { advanceTime, pressButton, renderApp } from '../support/render-app';
@@ -17,6 +17,8 @@ function launchForFirstTime({
 async function passPanels(panelCount = 3) {
   for (let index = 0; index < panelCount; index++) await pressButton('Continue');
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   [0, 'Every free table, on one board'],
@@ -36,6 +38,17 @@ test('follows a swipe to the next panel', async () => {
 
   const contentOffset = { x: Dimensions.get('window').width, y: 0 };
   await fireEvent.scroll(screen.getByTestId('onboarding-pager'), { nativeEvent: { contentOffset } });
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Be the first to know');
+});
+
+test('returns to the previous panel on the back button of Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launchForFirstTime();
+  await passPanels(2);
+
+  await act(() => addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
 
   expect(screen.getByRole('heading')).toHaveTextContent('Be the first to know');
 });

@@ -12,3 +12,7 @@ const logWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!String(message).startsWith('SafeAreaView has been deprecated')) logWarning(message, ...details);
 };
+
+// React Native's preset reports a font scale of 2, which would test only the large-text layouts.
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });

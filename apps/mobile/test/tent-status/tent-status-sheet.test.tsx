@@ -30,7 +30,7 @@ test.each<[Partial<FeedTent>, string]>([
   ],
   [{ status: 'unreachable', lastSuccessfulReadAt: null }, 'Page unreachable'],
   [{ status: 'blocked' }, 'The tent’s page doesn’t let us check'],
-  [{ status: 'unrecognized' }, 'The page has changed and we can’t read it yet'],
+  [{ status: 'unrecognized' }, 'The page changed; we can’t read it yet'],
   [{ status: 'pending', lastSuccessfulReadAt: null }, 'Waiting for the first check'],
   [{ status: 'disabled', lastSuccessfulReadAt: null }, 'We don’t check this tent at the moment'],
 ])('describes %j as "%s"', async (tent, expectedText) => {

@@ -29,5 +29,5 @@ export function Artwork({ width, height, children }: ArtworkProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  content: { width: DESIGN_WIDTH, gap: SPACING.md, paddingHorizontal: 22, paddingVertical: SPACING.lg },
+  content: { width: DESIGN_WIDTH, gap: SPACING.md, paddingHorizontal: 22, paddingVertical: SPACING.xl },
 });

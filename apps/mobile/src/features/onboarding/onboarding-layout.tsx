@@ -11,7 +11,7 @@ import { Artwork } from './artwork';
 
 const MIN_ARTWORK_HEIGHT = 200;
 // What the texts and the buttons need at the default text size.
-const TEXT_AREA_HEIGHT = { regular: 380, narrow: 335 };
+const TEXT_AREA_HEIGHT = { regular: 380, narrow: 320 };
 
 function useArtworkHeight(): number {
   const { height } = useWindowDimensions();

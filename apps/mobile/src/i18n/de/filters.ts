@@ -19,9 +19,10 @@ export const filters: Translation<typeof english> = {
   errors: {
     empty: 'Wähle mindestens ein Zelt, einen Tag oder eine Tageszeit',
     duplicate: 'Diesen Alarm hast du schon',
-    limit: 'Mehr als {{maxCount}} Alarme gehen nicht. Lösche einen, um Platz zu schaffen.',
+    limit: 'Du hast schon {{maxCount}} Alarme. Lösche zuerst einen.',
   },
   connectionRequired: {
+    retryFailed: 'Immer noch keine Verbindung',
     title: 'Dafür brauchst du Internet',
     message: 'Zelte und Festtage müssen einmal geladen werden. Danach geht das auch offline.',
   },

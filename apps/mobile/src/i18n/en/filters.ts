@@ -19,6 +19,7 @@ export const filters = {
     limit: 'You can have up to {{maxCount}} alerts. Delete one to add another.',
   },
   connectionRequired: {
+    retryFailed: 'Still no connection',
     title: 'This needs a connection',
     message: 'The tents and festival days have to load once. After that, this works offline too.',
   },

@@ -17,7 +17,7 @@ export const tentStatus = {
     pending: 'Waiting for the first check',
     unreachable: 'Page unreachable',
     blocked: 'The tent’s page doesn’t let us check',
-    unrecognized: 'The page has changed and we can’t read it yet',
+    unrecognized: 'The page changed; we can’t read it yet',
     disabled: 'We don’t check this tent at the moment',
   },
 } as const;
