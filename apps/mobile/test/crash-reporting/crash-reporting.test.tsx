@@ -26,6 +26,8 @@ test('never enables reporting in a launch with the switch off', async () => {
 test('does not enable reporting when the stored switch cannot be read', async () => {
   const storePersistence = createFakeStorePersistence();
   storePersistence.failsToLoad = true;
+  // React logs the error that the crash screen catches.
+  jest.spyOn(console, 'error').mockImplementationOnce(jest.fn());
 
   expect(await launchApp(storePersistence)).not.toHaveBeenCalled();
 });
