@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { type DevicePlatform, SECOND_MS } from '@festival-tables/domain';
+import { type DevicePlatform, HOUR_MS, SECOND_MS } from '@festival-tables/domain';
 import type { Logger } from 'pino';
 
 import type { Clock } from '../clock.ts';
@@ -25,6 +25,9 @@ import { getRetryDelayMs, isRetryPeriodOver } from './retry-policy.ts';
  */
 const REQUESTS_PER_TURN = 4;
 
+/** The operator hears of a problem at most this often, however many messages it affects. */
+const REPORT_INTERVAL_MS = HOUR_MS;
+
 interface DeliveryWorkerOptions {
   platform: DevicePlatform;
   gateway: PushGateway;
@@ -44,7 +47,7 @@ interface Attempt {
 /** Sends one platform's jobs. A job ends after one attempt per message; failed messages get a new job. */
 export async function startDeliveryWorker(options: DeliveryWorkerOptions): Promise<void> {
   const { platform, gateway, queue, database, clock, logger, metrics, errorReporter } = options;
-  const reportedProblems = new Set<string>();
+  const reportTimesByProblem = new Map<string, number>();
 
   async function runJob(job: DeliveryJob): Promise<void> {
     const startedAtMs = clock.now();
@@ -113,7 +116,7 @@ export async function startDeliveryWorker(options: DeliveryWorkerOptions): Promi
     for (const [reason, results] of Map.groupBy(failures, (failure) => failure.reason)) {
       logger.warn({ platform, reason, messageCount: results.length }, 'Push attempts failed');
       if (results.some(({ status }) => status === 'rejected')) {
-        reportProblemOnce(`The ${platform} push channel rejected a message: ${reason}`);
+        reportProblem(`The ${platform} push channel rejected a message: ${reason}`);
       }
     }
   }
@@ -122,12 +125,13 @@ export async function startDeliveryWorker(options: DeliveryWorkerOptions): Promi
     if (messageCount === 0) return;
     metrics.pushes.inc({ platform, result: 'dropped' }, messageCount);
     logger.error({ platform, messageCount }, 'Dropped undeliverable push messages');
-    reportProblemOnce(`Dropped undeliverable ${platform} push messages`);
+    reportProblem(`Dropped undeliverable ${platform} push messages`);
   }
 
-  function reportProblemOnce(problem: string): void {
-    if (reportedProblems.has(problem)) return;
-    reportedProblems.add(problem);
+  function reportProblem(problem: string): void {
+    const reportedAtMs = reportTimesByProblem.get(problem) ?? -Infinity;
+    if (clock.now() - reportedAtMs < REPORT_INTERVAL_MS) return;
+    reportTimesByProblem.set(problem, clock.now());
     errorReporter.reportError(new Error(problem), { platform });
   }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@festival-tables/domain';
+import { HOUR_MS, MINUTE_MS } from '@festival-tables/domain';
 import { TEST_NOW_MS } from '@festival-tables/domain/test/builders';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
@@ -156,6 +156,19 @@ test('reports a reason for rejection once', async () => {
   await fixture.waitForDelivery();
 
   expect(fixture.reportedErrors).toEqual(['The ios push channel rejected a message: InvalidProviderToken']);
+});
+
+test('reports a lasting problem again after an hour', async () => {
+  await fixture.createAlert();
+  fixture.ios.respondWith(() => ({ status: 'rejected', reason: 'InvalidProviderToken' }));
+  await fixture.openListings([{ id: 'first' }]);
+  await fixture.waitForDelivery();
+
+  fixture.clock.advanceBy(HOUR_MS);
+  await fixture.openListings([{ id: 'second' }]);
+  await fixture.waitForDelivery();
+
+  expect(fixture.reportedErrors).toHaveLength(2);
 });
 
 test('measures the time from the read to the push', async () => {
