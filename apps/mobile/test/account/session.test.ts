@@ -2,9 +2,9 @@ import { HOUR_MS } from '@festival-tables/domain';
 
 import { failOperation } from '../../dev/fakes/fake-account-api';
 import { createFakeNotifications } from '../../dev/fakes/fake-notifications';
+import { createObservable } from '../../src/async/observable';
 import { createSessionManager } from '../../src/features/account/session-manager';
 import { AccountApiError } from '../../src/services/account-api';
-import { createObservable } from '../../src/async/observable';
 import { advanceTimers, createPhoneServices, launchPhone, respondAfter, respondAtOnce } from './phone';
 
 beforeEach(() => jest.useFakeTimers());

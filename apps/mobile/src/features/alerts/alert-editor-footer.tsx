@@ -1,6 +1,7 @@
 import {
   type AlertValidationError,
   type Criteria,
+  formatCriteria,
   hasAlertCriteria,
   matchesCriteria,
 } from '@festival-tables/domain';
@@ -10,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -31,7 +33,7 @@ export function AlertEditorFooter({ criteria, error, onSave, onDelete }: AlertEd
   const isLargeText = useIsLargeText();
   return (
     <>
-      {error ? <AlertErrorBanner error={error} /> : <MatchCount criteria={criteria} />}
+      {error ? <AlertErrorBanner error={error} /> : <CriteriaSummary criteria={criteria} />}
       <View style={styles.buttons}>
         {onDelete && (
           <Button
@@ -48,25 +50,35 @@ export function AlertEditorFooter({ criteria, error, onSave, onDelete }: AlertEd
   );
 }
 
-function MatchCount({ criteria }: { criteria: Criteria }): ReactNode {
+/** Repeats the selection, most of which is scrolled out of view, and counts the tables that match it. */
+function CriteriaSummary({ criteria }: { criteria: Criteria }): ReactNode {
   const { t } = useTranslation();
-  const { openListings } = useFeed();
-  const hasCriteria = hasAlertCriteria(criteria);
-  const count = openListings.filter((listing) => matchesCriteria(listing, criteria)).length;
-
-  if (!hasCriteria || count === 0) {
+  const language = useLanguage();
+  const isLargeText = useIsLargeText();
+  const { feed, openListings } = useFeed();
+  if (!hasAlertCriteria(criteria)) {
     return (
       <Text variant="detail" color="secondaryText" align="center">
-        {t(hasCriteria ? 'alerts.editor.noMatches' : 'alerts.editor.hint')}
+        {t('alerts.editor.hint')}
       </Text>
     );
   }
+
+  const count = openListings.filter((listing) => matchesCriteria(listing, criteria)).length;
+  const color = count > 0 ? 'action' : 'secondaryText';
   return (
-    <View style={styles.matchCount}>
-      <Icon source={PicnicTableIcon} size={18} weight="bold" />
-      <Text variant="detailStrong" color="action" style={styles.matchText}>
-        {t('alerts.editor.matches', { count })}
-      </Text>
+    <View accessible style={styles.summary}>
+      {!isLargeText && (
+        <Text variant="caption" color="secondaryText" align="center" numberOfLines={2}>
+          {formatCriteria(criteria, feed?.tents ?? [], language)}
+        </Text>
+      )}
+      <View style={styles.matchCount}>
+        <Icon source={PicnicTableIcon} color={color} size={18} weight="bold" />
+        <Text variant="detailStrong" color={color} style={styles.matchText}>
+          {count > 0 ? t('alerts.editor.matches', { count }) : t('alerts.editor.noMatches')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -75,6 +87,7 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   deleteButton: { flexGrow: 1, paddingHorizontal: SPACING.sm },
   saveButton: { flexGrow: 3 },
+  summary: { gap: 2 },
   matchCount: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   matchText: { flexShrink: 1 },
 });

@@ -50,16 +50,9 @@ export function AlertRow({ alert, today, onDelete }: AlertRowProps): ReactNode {
       testID={`alert-swipe-${alert.id}`}
       leadingAction={{ label: toggleLabel, icon: alert.enabled ? PauseIcon : PlayIcon, onSwipe: toggleAlert }}
       onDelete={() => onDelete(alert)}
+      onPress={openEditor}
     >
-      {/* The whole row takes taps, but as one accessibility element it would hide its links and switch. */}
-      <Touchable
-        feedback="highlight"
-        role="none"
-        accessible={false}
-        focusable={false}
-        onPress={openEditor}
-        style={[styles.row, isLargeText && styles.stackedRow]}
-      >
+      <View style={[styles.row, isLargeText && styles.stackedRow]}>
         <View style={isLargeText ? styles.stackedContent : styles.content}>
           <View
             accessible
@@ -97,7 +90,7 @@ export function AlertRow({ alert, today, onDelete }: AlertRowProps): ReactNode {
           )}
         </View>
         <Switch label={t('alerts.switchLabel', { title })} isOn={alert.enabled} onChange={toggleAlert} />
-      </Touchable>
+      </View>
     </SwipeableRow>
   );
 }

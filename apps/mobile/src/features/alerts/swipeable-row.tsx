@@ -11,6 +11,7 @@ import { useServices } from '../../services/services-context';
 import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { type ColorName, SPACING } from '../../ui/tokens';
+import { Touchable } from '../../ui/touchable';
 import { useMotionDuration } from '../../ui/use-motion-duration';
 import { useTheme } from '../../ui/use-theme';
 
@@ -24,10 +25,17 @@ interface SwipeableRowProps {
   /** What a swipe to the right does. A swipe to the left deletes. */
   leadingAction: { label: string; icon: IconSource; onSwipe: () => void };
   onDelete: () => void;
+  onPress: () => void;
   children: ReactNode;
 }
 
-export function SwipeableRow({ testID, leadingAction, onDelete, children }: SwipeableRowProps): ReactNode {
+export function SwipeableRow({
+  testID,
+  leadingAction,
+  onDelete,
+  onPress,
+  children,
+}: SwipeableRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { playEffect } = useServices().haptics;
@@ -35,14 +43,17 @@ export function SwipeableRow({ testID, leadingAction, onDelete, children }: Swip
   const windowWidth = useWindowDimensions().width;
   const duration = useMotionDuration();
   const [height, setHeight] = useState(0);
-  const [isCollapsing, setIsCollapsing] = useState(false);
+  const [phase, setPhase] = useState<'idle' | 'swiping' | 'collapsing'>('idle');
   const offset = useSharedValue(0);
 
   const gesture = usePanGesture({
     testID,
-    enabled: !isCollapsing,
+    enabled: phase !== 'collapsing',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      scheduleOnRN(setPhase, 'swiping');
+    },
     onUpdate: ({ translationX }) => {
       const wasPastThreshold = Math.abs(offset.get()) >= SWIPE_THRESHOLD;
       const isPastThreshold = Math.abs(translationX) >= SWIPE_THRESHOLD;
@@ -51,12 +62,16 @@ export function SwipeableRow({ testID, leadingAction, onDelete, children }: Swip
     },
     onDeactivate: ({ translationX, canceled }) => {
       if (!canceled && translationX <= -SWIPE_THRESHOLD) {
-        scheduleOnRN(setIsCollapsing, true);
+        scheduleOnRN(setPhase, 'collapsing');
         offset.set(withTiming(-windowWidth, { duration }, () => scheduleOnRN(onDelete)));
         return;
       }
       if (!canceled && translationX >= SWIPE_THRESHOLD) scheduleOnRN(onSwipe);
-      offset.set(withTiming(0, { duration }));
+      offset.set(
+        withTiming(0, { duration }, (isFinished) => {
+          if (isFinished) scheduleOnRN(setPhase, 'idle');
+        }),
+      );
     },
   });
 
@@ -67,7 +82,7 @@ export function SwipeableRow({ testID, leadingAction, onDelete, children }: Swip
   return (
     // The negative margin slides the next row over this one.
     <MotiView
-      animate={{ marginBottom: isCollapsing ? -height : 0 }}
+      animate={{ marginBottom: phase === 'collapsing' ? -height : 0 }}
       transition={{ marginBottom: { type: 'timing', duration } }}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
@@ -78,7 +93,18 @@ export function SwipeableRow({ testID, leadingAction, onDelete, children }: Swip
         <SwipeLabel label={t('alerts.delete')} icon={TrashIcon} color="onDestructive" />
       </Animated.View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={[{ backgroundColor: colors.surface }, contentStyle]}>{children}</Animated.View>
+        <Animated.View style={[{ backgroundColor: colors.surface }, contentStyle]}>
+          {/* The whole row takes taps, but as one accessibility element it would hide its controls. */}
+          <Touchable
+            feedback="highlight"
+            role="none"
+            accessible={false}
+            focusable={false}
+            onPress={phase === 'idle' ? onPress : undefined}
+          >
+            {children}
+          </Touchable>
+        </Animated.View>
       </GestureDetector>
     </MotiView>
   );

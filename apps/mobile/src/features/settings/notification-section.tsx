@@ -23,13 +23,15 @@ export function NotificationSection(): ReactNode {
   const isOff = permission === 'denied' || permission === 'undetermined';
 
   return (
-    <Section title={t('settings.notifications.title')}>
+    <Section
+      title={t('settings.notifications.title')}
+      footnote={isOff ? t(`settings.notifications.${permission}Hint`) : undefined}
+    >
       <Group>
         <Row
           icon={permission === 'denied' ? BellSlashIcon : BellRingingIcon}
           label={t('settings.notifications.title')}
           value={permission ? t(`settings.notifications.${permission}`) : undefined}
-          description={isOff ? t(`settings.notifications.${permission}Hint`) : undefined}
           onPress={changePermission}
         />
         <Row

@@ -2,14 +2,12 @@ import { useRouter } from 'expo-router';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Group } from '../../ui/group';
 import { Row } from '../../ui/row';
 import { Screen, ScreenScrollView } from '../../ui/screen';
 import { ScreenHeader } from '../../ui/screen-header';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { useFeed } from '../feed/feed-provider';
 import { SaveFailureBanner } from '../storage/save-failure-banner';
 import { BackupSection } from './backup-section';
@@ -28,18 +26,13 @@ export function SettingsScreen(): ReactNode {
         <NotificationSection />
         <BackupSection />
         <PrivacySection />
-        <Section title={t('settings.about.title')}>
+        <Section title={t('settings.about.title')} footnote={t('settings.about.statement')}>
           <Group>
             {feed && <SeasonRow season={feed.season} />}
             <Row icon={InfoIcon} label={t('settings.about.more')} onPress={() => router.navigate('/about')} />
-            <Text variant="detail" color="secondaryText" style={styles.statement}>
-              {t('settings.about.statement')}
-            </Text>
           </Group>
         </Section>
       </ScreenScrollView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ statement: { padding: 14 } });

@@ -7,9 +7,10 @@ export const settings: Translation<typeof english> = {
     title: 'Mitteilungen',
     granted: 'An',
     denied: 'Aus',
-    undetermined: 'Nicht eingerichtet',
-    deniedHint: 'Schalte sie in den Systemeinstellungen ein, sonst erreichen dich deine Alarme nicht.',
-    undeterminedHint: 'Erlaube sie, damit dich deine Alarme erreichen.',
+    undetermined: 'Noch aus',
+    deniedHint:
+      'Schalte Mitteilungen in den Systemeinstellungen ein, sonst erreichen dich deine Alarme nicht.',
+    undeterminedHint: 'Erlaube Mitteilungen, damit dich deine Alarme erreichen.',
     sendTest: 'Testmitteilung senden',
     testSent: 'Testmitteilung gesendet',
     testFailed: 'Testmitteilung nicht gesendet',
@@ -20,7 +21,7 @@ export const settings: Translation<typeof english> = {
     import: 'Alarme importieren',
     nothingToExport: 'Du hast noch keine Alarme zum Exportieren',
     exportFailed: 'Der Export hat nicht geklappt',
-    result: '{{importedCount}} importiert, {{skippedCount}} übersprungen',
+    result: '{{importedCount}} importiert, {{skippedCount}}\u00A0übersprungen',
     skipped: {
       duplicate: 'Schon vorhanden: {{skippedCount}}',
       outOfScope: 'Nicht in dieser Saison: {{skippedCount}}',
