@@ -33,6 +33,8 @@ interface DevServerOptions {
   host: string;
   port: number;
   logger: Logger;
+  /** Its portal URLs are replaced by the simulator's. Default: the shipped file. */
+  festivalFile?: string;
 }
 
 export interface DevServer {
@@ -48,12 +50,13 @@ export async function startDevServer({
   host,
   port,
   logger,
+  festivalFile = DEFAULT_FESTIVAL_FILE,
 }: DevServerOptions): Promise<DevServer> {
   await using resources = new AsyncDisposableStack();
   const database = resources.adopt(createDatabase(databaseUrl, logger), (pool) => pool.destroy());
   await migrateDatabase(database);
 
-  const festival = removeRateLimits(await loadFestival(DEFAULT_FESTIVAL_FILE));
+  const festival = removeRateLimits(await loadFestival(festivalFile));
   const resumeTimeMs = await getResumeTime(database, festival);
   const clock = createOffsetClock(resumeTimeMs + FIRST_READ_AGE_MS);
   const simulator = await startPortalSimulator({ festival, clock, shouldLogReads: false });
