@@ -12,7 +12,7 @@ import {
 
 import { type AccountApi, AccountApiError } from '../../src/services/account-api';
 
-export interface FakeRequest {
+interface FakeRequest {
   operation: keyof AccountApi;
   alertId?: string;
 }

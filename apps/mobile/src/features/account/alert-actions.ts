@@ -12,7 +12,7 @@ import { createObservable, type Observable } from '../../async/observable';
 import type { Services } from '../../services/services';
 import type { AlertTable, StoredAlert } from '../../store/alert-table';
 
-export interface AlertDraft {
+interface AlertDraft {
   /** The alert to change. Without it, a new alert is created. */
   id?: string;
   name?: string;
