@@ -19,7 +19,7 @@ const notificationSchema = z.object({
   /** The time of the read that found the listing. Null for a summary or a test notification. */
   readAtMs: z.number().nullable(),
 });
-export type Notification = z.infer<typeof notificationSchema>;
+type Notification = z.infer<typeof notificationSchema>;
 
 const retryStateSchema = z.object({ failedAttemptCount: z.int(), firstAttemptAtMs: z.number() });
 export type RetryState = z.infer<typeof retryStateSchema>;

@@ -35,7 +35,7 @@ const WORK_OPTIONS: WorkOptions = {
   notifyPollingIntervalSeconds: 2,
 };
 
-export interface PlatformDelivery extends Delivery {
+interface PlatformDelivery extends Delivery {
   platform: DevicePlatform;
 }
 

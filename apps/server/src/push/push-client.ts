@@ -14,7 +14,7 @@ export interface PushResponse {
   body: string;
 }
 
-export interface PushClient {
+interface PushClient {
   /** Rejects on a connection error or a timeout. */
   postJson: (path: string, headers: Record<string, string>, payload: object) => Promise<PushResponse>;
   close: () => Promise<void>;
