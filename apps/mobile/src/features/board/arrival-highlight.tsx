@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } fro
 import { MOTION_DURATION_MS } from '../../ui/tokens';
 import { useTheme } from '../../ui/use-theme';
 
-const INITIAL_OPACITY = 0.22;
+const INITIAL_OPACITY = 0.18;
 const HOLD_DURATION_MS = 800;
 
 /** Tints its parent once when it mounts. Under Reduce Motion, Reanimated skips to the end. */

@@ -24,13 +24,12 @@ export const BoardCard = memo(function BoardCard({ onOpen, ...row }: BoardCardPr
       onPress={() => onOpen(row.listingId)}
       style={[styles.card, row.isFirstOfDay && styles.first, row.isLastOfDay && styles.last]}
     >
-      <ListingCard {...row} />
+      <ListingCard {...row} backdrop={row.isArriving && <ArrivalHighlight key={row.id} />} />
       {!row.isFirstOfDay && (
         <View style={styles.separator}>
           <Separator />
         </View>
       )}
-      {row.isArriving && <ArrivalHighlight key={row.id} />}
     </Touchable>
   );
 });

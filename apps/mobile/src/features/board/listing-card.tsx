@@ -9,13 +9,18 @@ import { SPACING } from '../../ui/tokens';
 import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import type { CardContent } from './board-rows';
-import { formatCardAge, formatCardDetails, formatHours } from './card-text';
+import { formatCardAge, formatCardDetails, formatHours, formatStartTime } from './card-text';
 
 /** The longest tent name is a single word, which has to shrink where it cannot wrap. */
 const MIN_NAME_FONT_SCALE = 0.6;
 
+interface ListingCardProps extends CardContent {
+  /** Lies between the background and the content. */
+  backdrop?: ReactNode;
+}
+
 /** A row of the departure board. Its parent rounds the corners and handles presses. */
-export function ListingCard(card: CardContent): ReactNode {
+export function ListingCard({ backdrop, ...card }: ListingCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors } = useTheme();
@@ -48,9 +53,8 @@ export function ListingCard(card: CardContent): ReactNode {
 
   const timeColumn = (
     <View style={styles.timeColumn}>
-      <Text variant="time">
-        {card.isTimeEstimated && <Text variant="captionStrong">~</Text>}
-        {card.startTime}
+      <Text variant="time" style={styles.startTime}>
+        {formatStartTime(card)}
       </Text>
       <Text variant="detail" color="secondaryText">
         {card.endTime}
@@ -61,6 +65,7 @@ export function ListingCard(card: CardContent): ReactNode {
   if (isLargeText || isNarrowScreen) {
     return (
       <View style={[styles.card, background]}>
+        {backdrop}
         <View style={!isLargeText && styles.columns}>
           {isLargeText ? <Text variant="time">{formatHours(card)}</Text> : timeColumn}
           <View style={[styles.lines, styles.flexible]}>
@@ -78,6 +83,7 @@ export function ListingCard(card: CardContent): ReactNode {
 
   return (
     <View style={[styles.card, styles.columns, background]}>
+      {backdrop}
       {timeColumn}
       <View style={[styles.lines, styles.fill]}>
         <View style={styles.line}>
@@ -97,6 +103,7 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md, paddingVertical: 11 },
   columns: { flexDirection: 'row', gap: SPACING.sm },
   timeColumn: { minWidth: 57, gap: 1 },
+  startTime: { letterSpacing: -0.4 },
   fill: { flex: 1 },
   flexible: { flexShrink: 1 },
   lines: { gap: 2 },
