@@ -10,9 +10,11 @@ interface ToastOptions {
   durationMs?: number;
 }
 
-export interface Toast extends ToastOptions {
+interface Toast extends ToastOptions {
   id: number;
   durationMs: number;
+  /** On the clock of `performance.now`, which drives animations. */
+  hideAtMs: number;
 }
 
 type ShowToast = (options: ToastOptions) => void;
@@ -30,7 +32,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast = useCallback<ShowToast>(({ durationMs = DEFAULT_DURATION_MS, ...options }) => {
-    setToast((previousToast) => ({ ...options, durationMs, id: (previousToast?.id ?? 0) + 1 }));
+    const hideAtMs = performance.now() + durationMs;
+    setToast((previousToast) => ({ ...options, durationMs, hideAtMs, id: (previousToast?.id ?? 0) + 1 }));
     AccessibilityInfo.announceForAccessibility(options.message);
   }, []);
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { MotiView } from 'moti';
-import { type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, use, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 
 import { Text } from './text';
@@ -22,7 +22,7 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
   const visibleToast = use(VisibleToastContext);
   if (!visibleToast?.toast || !isFocused) return null;
 
-  const { id, message, action, durationMs } = visibleToast.toast;
+  const { id, message, action, durationMs, hideAtMs } = visibleToast.toast;
   const entrance = { type: 'timing', duration: motionDurationMs } as const;
   return (
     <MotiView
@@ -48,17 +48,22 @@ export function ToastOutlet({ bottomInset }: { bottomInset: number }): ReactNode
           </Text>
         </Touchable>
       )}
-      {action && motionDurationMs > 0 && (
-        <View style={styles.countdownTrack}>
-          <MotiView
-            from={{ scaleX: 1 }}
-            animate={{ scaleX: 0 }}
-            transition={{ scaleX: { type: 'timing', duration: durationMs, easing: Easing.linear } }}
-            style={[styles.countdown, { backgroundColor: colors.toastAction }]}
-          />
-        </View>
-      )}
+      {action && motionDurationMs > 0 && <CountdownBar durationMs={durationMs} hideAtMs={hideAtMs} />}
     </MotiView>
+  );
+}
+
+function CountdownBar({ durationMs, hideAtMs }: { durationMs: number; hideAtMs: number }): ReactNode {
+  const { colors } = useTheme();
+  // The bar mounts again when another screen takes the toast over.
+  const [remainingMs] = useState(() => Math.max(0, hideAtMs - performance.now()));
+  return (
+    <MotiView
+      from={{ scaleX: remainingMs / durationMs }}
+      animate={{ scaleX: 0 }}
+      transition={{ scaleX: { type: 'timing', duration: remainingMs, easing: Easing.linear } }}
+      style={[styles.countdown, { backgroundColor: colors.toastAction }]}
+    />
   );
 }
 
@@ -75,6 +80,5 @@ const styles = StyleSheet.create({
   },
   message: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
-  countdownTrack: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
-  countdown: { flex: 1, transformOrigin: 'left' },
+  countdown: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3, transformOrigin: 'left' },
 });
