@@ -18,6 +18,11 @@ async function passPanels(panelCount = 3) {
   for (let index = 0; index < panelCount; index++) await pressButton('Continue');
 }
 
+async function scrollToPanel(panelIndex: number) {
+  const contentOffset = { x: panelIndex * Dimensions.get('window').width, y: 0 };
+  await fireEvent.scroll(screen.getByTestId('onboarding-pager'), { nativeEvent: { contentOffset } });
+}
+
 afterEach(() => jest.restoreAllMocks());
 
 test.each([
@@ -36,10 +41,28 @@ test.each([
 test('follows a swipe to the next panel', async () => {
   await launchForFirstTime();
 
-  const contentOffset = { x: Dimensions.get('window').width, y: 0 };
-  await fireEvent.scroll(screen.getByTestId('onboarding-pager'), { nativeEvent: { contentOffset } });
+  await scrollToPanel(1);
 
   expect(screen.getByRole('heading')).toHaveTextContent('Be the first to know');
+});
+
+test('loses no press of Continue while the pager is still scrolling', async () => {
+  await launchForFirstTime();
+  await passPanels(2);
+
+  await scrollToPanel(1);
+
+  expect(screen.getByRole('heading')).toHaveTextContent('You book with the tent');
+});
+
+test('follows a swipe that interrupts the scrolling', async () => {
+  await launchForFirstTime();
+  await passPanels(1);
+
+  await fireEvent(screen.getByTestId('onboarding-pager'), 'scrollBeginDrag');
+  await scrollToPanel(0);
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Every free table, on one board');
 });
 
 test('returns to the previous panel on the back button of Android', async () => {

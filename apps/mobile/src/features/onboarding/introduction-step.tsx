@@ -21,6 +21,8 @@ export function IntroductionStep({ onFinish }: { onFinish: () => void }): ReactN
   const { width } = useWindowDimensions();
   const isAnimated = useMotionDuration() > 0;
   const pagerRef = useRef<ScrollViewInstance>(null);
+  // The page that a button press is scrolling to. The pages on the way must not become the current one.
+  const targetIndexRef = useRef<number | null>(null);
   const [pageIndex, setPageIndex] = useState(0);
 
   const panels = [
@@ -42,6 +44,7 @@ export function IntroductionStep({ onFinish }: { onFinish: () => void }): ReactN
   const showPage = useCallback(
     (index: number) => {
       setPageIndex(index);
+      targetIndexRef.current = index;
       pagerRef.current?.scrollTo({ x: index * width, animated: isAnimated });
     },
     [width, isAnimated],
@@ -59,7 +62,13 @@ export function IntroductionStep({ onFinish }: { onFinish: () => void }): ReactN
   function followSwipe(offset: number): void {
     const nearestIndex = Math.round(offset / width);
     const isAtRest = Math.abs(offset - nearestIndex * width) < 1;
-    if (isAtRest) setPageIndex(nearestIndex);
+    if (!isAtRest) return;
+    if (targetIndexRef.current === null) setPageIndex(nearestIndex);
+    else if (targetIndexRef.current === nearestIndex) clearTarget();
+  }
+
+  function clearTarget(): void {
+    targetIndexRef.current = null;
   }
 
   const isLastPage = pageIndex === panels.length - 1;
@@ -82,6 +91,7 @@ export function IntroductionStep({ onFinish }: { onFinish: () => void }): ReactN
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onScrollBeginDrag={clearTarget}
         onScroll={(event) => followSwipe(event.nativeEvent.contentOffset.x)}
       >
         {panels.map((panel, index) => (
