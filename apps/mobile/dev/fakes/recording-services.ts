@@ -8,7 +8,7 @@ import type { Sharing } from '../../src/services/sharing';
 
 /** Fakes of the services that the app only sends to. Each records its calls. */
 export interface RecordingServices {
-  browser: Browser & { openedUrls: { url: string; choice: BrowserChoice }[] };
+  browser: Browser & { isInAppBrowserOpen: boolean; openedUrls: { url: string; choice: BrowserChoice }[] };
   errorReporter: ErrorReporter & { isEnabled: boolean; userId: string | null; reportedErrors: unknown[] };
   haptics: Haptics & { playedEffects: HapticEffect[] };
   homeWidget: HomeWidget & { summaries: FeedSummary[] };
@@ -19,7 +19,15 @@ export function createRecordingServices(): RecordingServices {
   const services: RecordingServices = {
     browser: {
       openedUrls: [],
-      openUrl: (url, choice) => recordCall(services.browser.openedUrls, { url, choice }),
+      isInAppBrowserOpen: false,
+      openUrl: (url, choice) => {
+        services.browser.isInAppBrowserOpen = choice === 'in-app';
+        return recordCall(services.browser.openedUrls, { url, choice });
+      },
+      closeInAppBrowser: () => {
+        services.browser.isInAppBrowserOpen = false;
+        return Promise.resolve();
+      },
     },
     errorReporter: {
       isEnabled: false,

@@ -16,7 +16,10 @@ export function createPreviewServices(apiUrl: string): Omit<Services, 'notificat
   return {
     accountApi: createHttpAccountApi(apiUrl),
     appLifecycle: createNativeAppLifecycle(),
-    browser: { openUrl: (url) => runAsync(() => window.open(url, '_blank', 'noopener')) },
+    browser: {
+      openUrl: (url) => runAsync(() => window.open(url, '_blank', 'noopener')),
+      closeInAppBrowser: () => Promise.resolve(),
+    },
     clock: { now: () => Date.now() },
     connectivity: createBrowserConnectivity(),
     errorReporter: {

@@ -59,6 +59,16 @@ test('a tap closes an open sheet', async () => {
   expect(getPathname()).toBe('/');
 });
 
+test('a tap closes the in-app browser', async () => {
+  const { services } = await renderApp({ url: '/listing/a', services: { feed: FEED_WITH_LISTING } });
+  await pressButton(BOOK_LABEL);
+  expect(services.browser.isInAppBrowserOpen).toBe(true);
+
+  await tapNotification(services);
+
+  expect(services.browser.isInAppBrowserOpen).toBe(false);
+});
+
 test('the book button works while the table loads', async () => {
   const { services } = await renderEmptyBoard();
   services.feedSource.setBehavior('hang');

@@ -10,9 +10,12 @@ const SHEET_PATHNAMES = ['/filters', '/tent-status'];
 export function NotificationRouter(): null {
   const router = useRouter();
   const pathname = usePathname();
-  const { notifications } = useServices();
+  const { browser, errorReporter, notifications } = useServices();
 
   const handleTap = useEffectEvent((data: unknown) => {
+    // On iOS the screen would open beneath the in-app browser.
+    browser.closeInAppBrowser().catch(errorReporter.reportError);
+
     const route = getNotificationRoute(data);
     if (route.pathname === '/listing/[id]') {
       // A screen pushed onto a sheet would be presented as another sheet.
