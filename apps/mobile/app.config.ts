@@ -58,7 +58,8 @@ export default function buildAppConfig(): ExpoConfig {
     },
     plugins: [
       'expo-router',
-      ['expo-localization', { supportedLocales: LANGUAGES }],
+      // The app reads its language when it mounts, so Android must recreate the activity after a change.
+      ['expo-localization', { supportedLocales: LANGUAGES, allowDynamicLocaleChangesAndroid: false }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-notifications',

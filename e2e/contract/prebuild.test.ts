@@ -184,6 +184,12 @@ describe('the Android project', () => {
     );
   });
 
+  test('recreates the activity when the language changes', async () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await readManifest());
+
+    expect(activity.$['android:configChanges'].split('|')).not.toContain('locale');
+  });
+
   test('has a monochrome icon', () => {
     expect(readText(`${MAIN_DIRECTORY}/res/mipmap-anydpi-v26/ic_launcher.xml`)).toContain('<monochrome');
   });
