@@ -72,11 +72,12 @@ export const settings: Translation<typeof english> = {
     anonymousText: 'Wir fragen nie nach deinem Namen oder deiner E-Mail-Adresse.',
     serverData: 'Auf unserem Server',
     serverDataText:
-      'Eine zufällige ID, Mitteilungs-Token, Plattform und Sprache deines Handys und die Auswahl deiner Alarme. Die Namen deiner Alarme bleiben auf diesem Handy.',
+      'Eine zufällige ID, Mitteilungs-Token, Plattform und Sprache deines Handys, die Auswahl deiner Alarme, wann sie ausgelöst haben und wann sich die App zuletzt angemeldet hat. Die Namen deiner Alarme bleiben auf diesem Handy.',
     crashReports: 'Absturzberichte',
     crashReportsText:
       'Sie gehen an Sentry und tragen nur die zufällige ID. Du kannst sie in den Einstellungen abschalten.',
     deletion: 'Jederzeit löschbar',
-    deletionText: '„Meine Daten löschen“ in den Einstellungen entfernt all das von unserem Server.',
+    deletionText:
+      '„Meine Daten löschen“ in den Einstellungen entfernt das sofort von unserem Server. Nur die Auslösezeiten der Alarme können bis zu 10 Minuten bleiben.',
   },
 };

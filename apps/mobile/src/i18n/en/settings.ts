@@ -66,10 +66,11 @@ export const settings = {
     anonymousText: 'We never ask for your name or e-mail address.',
     serverData: 'On our server',
     serverDataText:
-      'A random ID, your phone’s notification token, platform and language, and what your alerts watch for. The names of your alerts stay on this phone.',
+      'A random ID, your phone’s notification token, platform and language, what your alerts watch for, when they fired and when the app last signed in. The names of your alerts stay on this phone.',
     crashReports: 'Crash reports',
     crashReportsText: 'They go to Sentry and carry only the random ID. You can turn them off in Settings.',
     deletion: 'Yours to delete',
-    deletionText: '“Delete my data” in Settings removes all of it from our server.',
+    deletionText:
+      '“Delete my data” in Settings removes it from our server at once. Only the times at which alerts fired can stay for up to 10 minutes.',
   },
 } as const;
