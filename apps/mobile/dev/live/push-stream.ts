@@ -1,6 +1,6 @@
-import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 
+import { readEventStream } from '../../src/services/event-stream';
 import type { Unsubscribe } from '../../src/services/unsubscribe';
 
 const RECONNECT_DELAY_MS = 1000;
@@ -14,7 +14,9 @@ export function subscribeToPushStream(url: string, onPush: (push: Push) => void)
 
   function connect(): void {
     if (abortController.signal.aborted) return;
-    readPushStream(url, abortController.signal, onPush).then(scheduleReconnection, scheduleReconnection);
+    readEventStream(url, abortController.signal, {
+      onEvent: ({ data }) => onPush(pushSchema.parse(JSON.parse(data))),
+    }).then(scheduleReconnection, scheduleReconnection);
   }
 
   function scheduleReconnection(): void {
@@ -23,16 +25,4 @@ export function subscribeToPushStream(url: string, onPush: (push: Push) => void)
 
   connect();
   return () => abortController.abort();
-}
-
-async function readPushStream(url: string, signal: AbortSignal, onPush: (push: Push) => void): Promise<void> {
-  const response = await fetch(url, { headers: { Accept: 'text/event-stream' }, signal });
-  if (!response.ok || !response.body) throw new Error(`GET ${url} returned status ${response.status}`);
-
-  const parser = createParser({ onEvent: ({ data }) => onPush(pushSchema.parse(JSON.parse(data))) });
-  const decoder = new TextDecoder();
-  const reader = response.body.getReader();
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    parser.feed(decoder.decode(chunk.value, { stream: true }));
-  }
 }

@@ -1,4 +1,4 @@
-import { getRetryDelayMs } from '../services/retry-delay';
+import { getRetryDelayMs } from '../services/request-timing';
 
 export interface RetryingTask {
   /** Runs the task now, or once more after the run in progress. Does nothing while it is paused. */

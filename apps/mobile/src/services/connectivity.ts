@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
+import { createObservable } from '../async/observable';
 import type { AppLifecycle } from './app-lifecycle';
 import type { Unsubscribe } from './unsubscribe';
 
@@ -17,25 +18,14 @@ export function createNativeConnectivity(apiUrl: string, appLifecycle: AppLifecy
     reachabilityTest: () => Promise.resolve(true),
   });
 
-  let isOnline = true;
-  const listeners = new Set<() => void>();
-
+  const isOnline = createObservable(true);
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    const wasOnline = isOnline;
-    isOnline = isConnected !== false && isInternetReachable !== false;
-    if (isOnline !== wasOnline) listeners.forEach((listener) => listener());
+    isOnline.set(isConnected !== false && isInternetReachable !== false);
   });
-
   // iOS sends no network events to a suspended app.
   appLifecycle.subscribe(() => {
     if (appLifecycle.isInForeground()) void NetInfo.refresh();
   });
 
-  return {
-    isOnline: () => isOnline,
-    subscribe: (onChange) => {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
-  };
+  return { isOnline: isOnline.get, subscribe: isOnline.subscribe };
 }

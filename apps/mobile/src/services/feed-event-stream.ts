@@ -1,21 +1,14 @@
 import { SECOND_MS, timestampSchema } from '@festival-tables/domain';
-import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 
-import { getRetryDelayMs } from './retry-delay';
+import { type EventStreamHandlers, readEventStream } from './event-stream';
+import { getRetryDelayMs } from './request-timing';
 import type { Unsubscribe } from './unsubscribe';
 
 /** The server sends a heartbeat every 25 s. A dropped mobile connection often raises no error. */
 const IDLE_TIMEOUT_MS = 60 * SECOND_MS;
-const MAX_EVENT_LENGTH = 4096;
 
 const changeEventSchema = z.object({ generatedAt: timestampSchema });
-
-interface StreamHandlers {
-  onOpen: () => void;
-  onData: () => void;
-  onChange: (generatedAt: string) => void;
-}
 
 /** Keeps the event stream at `url` open. After a reconnection it calls `onChange` without an argument. */
 export function subscribeToFeedEvents(url: string, onChange: (generatedAt?: string) => void): Unsubscribe {
@@ -35,6 +28,8 @@ export function subscribeToFeedEvents(url: string, onChange: (generatedAt?: stri
   }
 
   function scheduleReconnection(): void {
+    // The connection is still open after an invalid event.
+    abortController.abort();
     failureCount += 1;
     // Jitter keeps the clients of a restarted server from reconnecting at the same moment.
     startTimer(connect, getRetryDelayMs(failureCount) * (0.5 + Math.random() / 2));
@@ -43,7 +38,7 @@ export function subscribeToFeedEvents(url: string, onChange: (generatedAt?: stri
   function connect(): void {
     abortController = new AbortController();
     restartIdleTimeout();
-    const handlers: StreamHandlers = {
+    const handlers: EventStreamHandlers = {
       onOpen: () => {
         if (failureCount > 0) onChange();
       },
@@ -51,10 +46,12 @@ export function subscribeToFeedEvents(url: string, onChange: (generatedAt?: stri
         failureCount = 0;
         restartIdleTimeout();
       },
-      onChange,
+      onEvent: ({ event, data }) => {
+        if (event === 'change') onChange(changeEventSchema.parse(JSON.parse(data)).generatedAt);
+      },
     };
     // A failed stream is routine on a mobile network and polling covers it, so it counts as an ended one.
-    readEventStream(url, abortController, handlers).then(scheduleReconnection, scheduleReconnection);
+    readEventStream(url, abortController.signal, handlers).then(scheduleReconnection, scheduleReconnection);
   }
 
   connect();
@@ -63,36 +60,4 @@ export function subscribeToFeedEvents(url: string, onChange: (generatedAt?: stri
     clearTimeout(timer);
     abortController.abort();
   };
-}
-
-async function readEventStream(
-  url: string,
-  abortController: AbortController,
-  { onOpen, onData, onChange }: StreamHandlers,
-): Promise<void> {
-  const parser = createParser({
-    maxBufferSize: MAX_EVENT_LENGTH,
-    onEvent: ({ event, data }) => {
-      if (event === 'change') onChange(changeEventSchema.parse(JSON.parse(data)).generatedAt);
-    },
-  });
-
-  try {
-    const response = await fetch(url, {
-      headers: { Accept: 'text/event-stream' },
-      signal: abortController.signal,
-    });
-    if (!response.ok || !response.body) throw new Error(`GET ${url} returned status ${response.status}`);
-    onOpen();
-
-    const decoder = new TextDecoder();
-    const reader = response.body.getReader();
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      onData();
-      parser.feed(decoder.decode(chunk.value, { stream: true }));
-    }
-  } finally {
-    // Closes the connection after an invalid event.
-    abortController.abort();
-  }
 }

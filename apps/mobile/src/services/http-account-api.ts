@@ -1,15 +1,8 @@
-import {
-  parseJson,
-  problemSchema,
-  SECOND_MS,
-  serverAlertListSchema,
-  sessionSchema,
-} from '@festival-tables/domain';
+import { parseJson, problemSchema, serverAlertListSchema, sessionSchema } from '@festival-tables/domain';
 import type { z } from 'zod';
 
 import { type AccountApi, AccountApiError } from './account-api';
-
-const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+import { REQUEST_TIMEOUT_MS } from './request-timing';
 
 interface ApiRequest {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -68,7 +61,9 @@ export function createHttpAccountApi(apiUrl: string): AccountApi {
 
 /** The timeout covers the response body as well as its headers. */
 async function fetchResponse(apiUrl: string, request: ApiRequest): Promise<{ status: number; text: string }> {
-  const { method, path, accessToken, body } = request;
+  const { method, path, accessToken } = request;
+  // iOS can declare a POST without a content type as a form, which the server refuses with status 415.
+  const body = request.body ?? (method === 'POST' ? {} : undefined);
   const headers: Record<string, string> = {};
   if (accessToken) headers.Authorization = `Bearer ${accessToken}`;
   // Fastify refuses an empty body that is declared as JSON.

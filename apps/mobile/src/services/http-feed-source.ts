@@ -2,8 +2,8 @@ import { type FeedSnapshot, feedSnapshotSchema, SECOND_MS } from '@festival-tabl
 
 import { subscribeToFeedEvents } from './feed-event-stream';
 import type { FeedResponse, FeedSource } from './feed-source';
+import { REQUEST_TIMEOUT_MS } from './request-timing';
 
-const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 const NOT_MODIFIED_STATUS = 304;
 
 export function createHttpFeedSource(apiUrl: string): FeedSource {

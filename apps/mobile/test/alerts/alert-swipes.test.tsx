@@ -40,6 +40,7 @@ async function performAccessibilityAction(actionName: string) {
 
 test('acceptance 8: a swipe to the left deletes the alert for good after 5 s', async () => {
   const { services } = await renderAlerts();
+  expect(services.accountApi.getAlerts()).toHaveLength(1);
 
   await swipeRow(-150);
   expect(screen.getByText('No alerts yet')).toBeOnTheScreen();

@@ -152,8 +152,11 @@ describe('refresh', () => {
     expect(getDrawnTexts()[0]).toBe(HEADLINE);
   });
 
-  test('replaces a cache of another shape', async () => {
-    mockStoredItems.set('widgetCache', '{"free":1}');
+  test.each([
+    ['has another shape', '{"free":1}'],
+    ['is not JSON', '{"free":'],
+  ])('replaces a cache that %s', async (_description, json) => {
+    mockStoredItems.set('widgetCache', json);
     respondWith(SAMPLE_SUMMARY);
 
     await setUpWidget().runTask('WIDGET_UPDATE');

@@ -2,7 +2,7 @@ import { type FeedSnapshot, SECOND_MS, summarizeFeed } from '@festival-tables/do
 
 import { createObservable, type Observable, type WritableObservable } from '../../async/observable';
 import type { FeedResponse } from '../../services/feed-source';
-import { getRetryDelayMs } from '../../services/retry-delay';
+import { getRetryDelayMs } from '../../services/request-timing';
 import type { Services } from '../../services/services';
 import type { Unsubscribe } from '../../services/unsubscribe';
 import type { FeedCache } from '../../store/app-data';

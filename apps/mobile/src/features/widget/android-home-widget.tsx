@@ -2,7 +2,7 @@ import {
   type FeedSummary,
   feedSummarySchema,
   type Language,
-  SECOND_MS,
+  parseJson,
   shouldReloadWidget,
 } from '@festival-tables/domain';
 import { Storage } from 'expo-sqlite/kv-store';
@@ -15,10 +15,9 @@ import {
 
 import type { Clock } from '../../services/clock';
 import type { HomeWidget } from '../../services/home-widget';
+import { REQUEST_TIMEOUT_MS } from '../../services/request-timing';
 import { AndroidWidget } from './android-widget';
 import { ANDROID_WIDGET_NAMES, WIDGET_CACHE_KEY } from './widget-constants';
-
-const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 interface AndroidHomeWidgetOptions {
   apiUrl: string;
@@ -78,7 +77,7 @@ async function fetchSummary(apiUrl: string): Promise<FeedSummary> {
 async function readCachedSummary(): Promise<FeedSummary | null> {
   const json = await Storage.getItemAsync(WIDGET_CACHE_KEY);
   // Another version of the app can have written another shape.
-  return json === null ? null : (feedSummarySchema.safeParse(JSON.parse(json)).data ?? null);
+  return json === null ? null : (parseJson(json, feedSummarySchema) ?? null);
 }
 
 function writeCachedSummary(summary: FeedSummary): Promise<void> {
