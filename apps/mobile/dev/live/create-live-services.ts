@@ -8,14 +8,15 @@ import { createPreviewServices } from './preview-services';
 
 const DEFAULT_API_PORT = '3000';
 
-export interface LiveServices extends Services {
+interface LiveServices extends Services {
   notifications: DevNotifications;
 }
 
-export async function createLiveServices(): Promise<LiveServices> {
+/** The services of the app on the dev server that `npm run dev` starts. */
+export function createLiveServices(): LiveServices {
   const apiUrl = `http://${getExpoHostname()}:${process.env.EXPO_PUBLIC_DEV_API_PORT ?? DEFAULT_API_PORT}`;
   const services = Platform.OS === 'web' ? createPreviewServices(apiUrl) : createNativeServices({ apiUrl });
-  return { ...services, notifications: await createDevNotifications(apiUrl, services) };
+  return { ...services, notifications: createDevNotifications(apiUrl, services) };
 }
 
 /** The dev server runs on the machine that serves the bundle. */

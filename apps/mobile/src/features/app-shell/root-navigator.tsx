@@ -1,9 +1,9 @@
 import { type NativeStackNavigationOptions, Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
 
 import { useStoredValue } from '../../store/store-context';
 import { RADIUS } from '../../ui/tokens';
-import { useHideSplashScreen } from '../../ui/use-hide-splash-screen';
 import { OnboardingScreen } from '../onboarding/onboarding-screen';
 
 const SHEET_OPTIONS: NativeStackNavigationOptions = {
@@ -15,7 +15,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 
 export function RootNavigator(): ReactNode {
   const [isOnboardingComplete, setOnboardingComplete] = useStoredValue('isOnboardingComplete');
-  useHideSplashScreen();
+  useEffect(() => hideSplashScreen(), []);
 
   // Onboarding replaces the navigator instead of being a route, so the router keeps a deep link's URL.
   if (!isOnboardingComplete) return <OnboardingScreen onComplete={() => setOnboardingComplete(true)} />;

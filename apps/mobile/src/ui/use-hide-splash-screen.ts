@@ -1,7 +1,0 @@
-import { hide } from 'expo-splash-screen';
-import { useEffect } from 'react';
-
-/** Hides the splash screen when the calling component has mounted. */
-export function useHideSplashScreen(): void {
-  useEffect(() => hide(), []);
-}
