@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import jest from 'eslint-plugin-jest';
+import accessibility from 'eslint-plugin-jsx-a11y';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/test/**', 'e2e/**'];
@@ -68,6 +69,24 @@ export default defineConfig(
         { name: 'react-native', importNames: ['Text'], message: 'Use Text from src/ui/text.' },
         { name: 'phosphor-react-native', message: 'Import icons singly; the barrel adds megabytes.' },
       ],
+    },
+  },
+
+  {
+    files: ['apps/mobile/src/**/*.tsx'],
+    plugins: { 'jsx-a11y': accessibility },
+    // The plugin checks HTML elements, so each control is mapped to its closest one.
+    settings: {
+      'jsx-a11y': {
+        components: { Pressable: 'button', Touchable: 'button', TextInput: 'input' },
+      },
+    },
+    rules: {
+      // TypeScript accepts any attribute with a hyphen, a misspelled one too.
+      'jsx-a11y/aria-props': 'error',
+      'jsx-a11y/aria-proptypes': 'error',
+      'jsx-a11y/control-has-associated-label': ['error', { depth: 5 }],
+      'jsx-a11y/role-has-required-aria-props': 'error',
     },
   },
 
