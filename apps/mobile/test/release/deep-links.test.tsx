@@ -1,5 +1,6 @@
 import { buildAlert, buildFeed, buildListing } from '@festival-tables/domain/test/builders';
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { BOARD_URL } from '../../src/features/widget/widget-constants';
 import { listCardTentNames } from '../board/board-queries';
@@ -49,4 +50,10 @@ test("a widget tap leaves an alert's matches for the whole Board", async () => {
   await openLinkFrom(`/?alertId=${ALERT.id}`, BOARD_URL);
 
   expect(listCardTentNames()).toEqual(['Tent A', 'Tent B']);
+});
+
+test.each(['/listing/a1', '/filters'])('a widget tap closes %s instead of covering it', async (startUrl) => {
+  await openLinkFrom(startUrl, BOARD_URL);
+
+  expect(router.canDismiss()).toBe(false);
 });

@@ -78,6 +78,6 @@ export const settings: Translation<typeof english> = {
       'Sie gehen an Sentry und tragen nur die zufällige ID. Du kannst sie in den Einstellungen abschalten.',
     deletion: 'Jederzeit löschbar',
     deletionText:
-      '„Meine Daten löschen“ in den Einstellungen entfernt das sofort von unserem Server. Nur die Auslösezeiten der Alarme können bis zu 10 Minuten bleiben.',
+      '„Meine Daten löschen“ in den Einstellungen entfernt das sofort von unserem Server. Letzte Einträge, etwa wann deine Alarme ausgelöst haben, folgen innerhalb von 10 Minuten.',
   },
 };

@@ -71,6 +71,6 @@ export const settings = {
     crashReportsText: 'They go to Sentry and carry only the random ID. You can turn them off in Settings.',
     deletion: 'Yours to delete',
     deletionText:
-      '“Delete my data” in Settings removes it from our server at once. Only the times at which alerts fired can stay for up to 10 minutes.',
+      '“Delete my data” in Settings removes it from our server at once. The last records, such as when your alerts fired, go within 10 minutes.',
   },
 } as const;
