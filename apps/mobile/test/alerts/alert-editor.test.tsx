@@ -49,7 +49,7 @@ describe('saving', () => {
     await saveAlert();
 
     expect(getPathname()).toBe('/alerts');
-    expect(screen.getByRole('button', { name: 'Tent B' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Tent B · any time of day' })).toBeOnTheScreen();
   });
 
   test('changes an existing alert in place', async () => {
@@ -138,7 +138,9 @@ describe('an alert of an earlier season', () => {
 
     await saveAlert();
 
-    expect(screen.getByRole('button', { name: 'Tent A · 20 Sep, Season over' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Tent A · 20 Sep · any time of day, Season over' }),
+    ).toBeOnTheScreen();
   });
 
   test('loses its old days once a new one is chosen', async () => {
@@ -147,7 +149,7 @@ describe('an alert of an earlier season', () => {
 
     await saveAlert();
 
-    expect(screen.getByRole('button', { name: 'Tent A · 25 Sep' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Tent A · 25 Sep · any time of day' })).toBeOnTheScreen();
   });
 
   test('applies to every day once the user removes its old days', async () => {

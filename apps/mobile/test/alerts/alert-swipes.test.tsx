@@ -119,7 +119,7 @@ test('a screen reader can pause through an accessibility action', async () => {
 
   await performAccessibilityAction('toggle');
 
-  expect(screen.getByRole('button', { name: 'Tent A, Paused' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Tent A · any time of day, Paused' })).toBeOnTheScreen();
 });
 
 test('a screen reader can delete, and has longer to undo', async () => {

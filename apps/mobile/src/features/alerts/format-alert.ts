@@ -27,5 +27,5 @@ export function formatAlert(
   if (alert.name) return { title: alert.name, subtitle: summary, label: `${alert.name}, ${summary}` };
 
   const subtitle = joinTextParts([slots || t('alerts.anyTime'), bookingTypes]);
-  return { title: whereAndWhen, subtitle, label: summary };
+  return { title: whereAndWhen, subtitle, label: joinTextParts([whereAndWhen, subtitle]) };
 }
