@@ -12,6 +12,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-gpu',
+      '--disable-smooth-scrolling',
       '--font-render-hinting=none',
     ],
   };
