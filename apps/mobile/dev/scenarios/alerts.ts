@@ -76,7 +76,7 @@ const LIST_SCENARIOS: Omit<Scenario, 'path'>[] = [
   },
   {
     name: 'alerts-pending',
-    createServices: () => failAlertUpload(3, 503),
+    createServices: () => failAlertUpload(1, 503),
     steps: waitForPendingStatus,
   },
   { name: 'alerts-failed', createServices: () => failAlertUpload(1, 400) },

@@ -42,10 +42,14 @@ export function Banner({
   const { fill, accent } = TONES[tone];
   useAnnouncement(tone === 'error' ? title : null);
 
-  const button = action && <Button {...action} variant="text" size="small" />;
+  const button = action && (
+    <Button {...action} variant="text" size="small" align={isActionBelow ? 'start' : 'center'} />
+  );
   return (
     <View style={[styles.banner, styles[shape], { backgroundColor: colors[fill] }]}>
-      <Icon source={icon} color={accent} size={20} />
+      <View style={isActionBelow && styles.iconBesideTitle}>
+        <Icon source={icon} color={accent} size={20} />
+      </View>
       <View style={styles.content}>
         <View
           accessible
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   card: { borderRadius: RADIUS.button, paddingHorizontal: 14 },
   bar: { paddingHorizontal: SPACING.lg + SPACING.xs },
+  iconBesideTitle: { alignSelf: 'flex-start', paddingTop: SPACING.md },
   content: { flex: 1, alignItems: 'flex-start' },
   texts: { alignSelf: 'stretch', paddingVertical: 10 },
   textsAboveAction: { paddingBottom: 0 },

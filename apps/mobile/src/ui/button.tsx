@@ -20,6 +20,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
+  /** `start` lines a text button up with the text above it. */
+  align?: 'center' | 'start';
   icon?: IconSource;
   trailingIcon?: IconSource;
   isDisabled?: boolean;
@@ -33,6 +35,7 @@ export function Button({
   onPress,
   variant = 'primary',
   size = 'regular',
+  align = 'center',
   icon,
   trailingIcon,
   isDisabled = false,
@@ -50,6 +53,7 @@ export function Button({
       style={[
         styles.button,
         fill && [styles[size], { backgroundColor: colors[fill] }],
+        align === 'start' && styles.startAligned,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -59,7 +63,7 @@ export function Button({
       <Text
         variant={size === 'small' ? 'detailStrong' : 'bodyStrong'}
         color={content}
-        align="center"
+        align={align === 'center' ? align : undefined}
         style={styles.label}
       >
         {label}
@@ -81,6 +85,7 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 52, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   small: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  startAligned: { justifyContent: 'flex-start', paddingVertical: SPACING.sm },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastOutlet } from './toast-outlet';
 import { SPACING } from './tokens';
+import { MAX_BAR_FONT_SCALE, MaxFontScaleContext } from './use-layout-scale';
 import { useTheme } from './use-theme';
 
 /** The part of the bottom safe area that neither a footer nor the tab bar covers. */
@@ -38,7 +39,7 @@ export function Screen({ header, footer, statusBarStyle = 'auto', children }: Sc
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       {isFocused && <StatusBar style={statusBarStyle} />}
-      {header}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{header}</MaxFontScaleContext>
       <View collapsable={false} style={styles.fill}>
         <ContentInsetContext value={contentInset}>{children}</ContentInsetContext>
         <ToastOutlet bottomInset={contentInset} />
@@ -54,7 +55,7 @@ export function Screen({ header, footer, statusBarStyle = 'auto', children }: Sc
             },
           ]}
         >
-          {footer}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </View>
       )}
     </KeyboardAvoidingView>

@@ -8,7 +8,7 @@ import { Screen } from './screen';
 import { Text } from './text';
 import { SPACING } from './tokens';
 import { useCloseScreen } from './use-close-screen';
-import { useIsLargeText } from './use-layout-scale';
+import { useIsLargeText, useIsNarrowScreen } from './use-layout-scale';
 
 interface SheetProps {
   title: string;
@@ -27,10 +27,11 @@ export function Sheet({ title, accessory, footer, children }: SheetProps): React
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const header = (
     <View style={styles.header}>
       <View style={styles.titleLine}>
-        <Text variant="subtitle" role="heading" style={styles.title}>
+        <Text variant={isNarrowScreen ? 'heading' : 'subtitle'} role="heading" style={styles.title}>
           {title}
         </Text>
         {!isLargeText && accessory}

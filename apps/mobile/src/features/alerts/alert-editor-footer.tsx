@@ -14,6 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/use-language';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
+import { insertNoBreakSpaces } from '../../ui/no-break-spaces';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useIsLargeText } from '../../ui/use-layout-scale';
@@ -70,7 +71,7 @@ function CriteriaSummary({ criteria }: { criteria: Criteria }): ReactNode {
     <View accessible style={styles.summary}>
       {!isLargeText && (
         <Text variant="caption" color="secondaryText" align="center" numberOfLines={2}>
-          {formatCriteria(criteria, feed?.tents ?? [], language)}
+          {insertNoBreakSpaces(formatCriteria(criteria, feed?.tents ?? [], language))}
         </Text>
       )}
       <View style={styles.matchCount}>

@@ -2,6 +2,7 @@ import {
   type Alert,
   type AlertValidationError,
   areCriteriaEqual,
+  countActiveFilterGroups,
   type Criteria,
   EMPTY_CRITERIA,
   type FeedSnapshot,
@@ -77,7 +78,12 @@ export function AlertEditor({ feed, alert, initialCriteria }: AlertEditorProps):
   }
 
   const resetButton = (
-    <Button label={t('alerts.editor.reset')} variant="text" onPress={() => changeCriteria(EMPTY_CRITERIA)} />
+    <Button
+      label={t('alerts.editor.reset')}
+      variant="text"
+      isDisabled={countActiveFilterGroups(criteria) === 0}
+      onPress={() => changeCriteria(EMPTY_CRITERIA)}
+    />
   );
   const title = t(alert ? 'alerts.editor.editTitle' : 'alerts.newAlert');
   return (

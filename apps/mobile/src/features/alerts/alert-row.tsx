@@ -10,6 +10,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import type { StoredAlert } from '../../store/alert-table';
 import { Icon, type IconSource } from '../../ui/icon';
+import { insertNoBreakSpaces } from '../../ui/no-break-spaces';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
@@ -65,9 +66,9 @@ export function AlertRow({ alert, today, onDelete }: AlertRowProps): ReactNode {
             ]}
             onAccessibilityAction={performAccessibilityAction}
           >
-            <Text variant="name">{title}</Text>
+            <Text variant="name">{alert.name ?? insertNoBreakSpaces(title)}</Text>
             <Text variant="detail" color="secondaryText">
-              {subtitle}
+              {insertNoBreakSpaces(subtitle)}
             </Text>
             {statuses.length > 0 && (
               <View style={styles.line}>

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../ui/icon';
 import { TEXT_STYLES } from '../../ui/typography';
+import { MaxFontScaleContext } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import { NotificationRouter } from '../notification-routing/notification-router';
 
@@ -50,12 +51,14 @@ export function TabLayout(): ReactNode {
               // The default label on iOS is English in every language: "Board, tab, 1 of 3".
               tabBarAccessibilityLabel: t(title),
               tabBarIcon: ({ focused }) => (
-                <Icon
-                  source={icon}
-                  size={26}
-                  color={focused ? 'action' : 'secondaryText'}
-                  weight={focused ? focusedWeight : 'regular'}
-                />
+                <MaxFontScaleContext value={1}>
+                  <Icon
+                    source={icon}
+                    size={26}
+                    color={focused ? 'action' : 'secondaryText'}
+                    weight={focused ? focusedWeight : 'regular'}
+                  />
+                </MaxFontScaleContext>
               ),
             }}
           />

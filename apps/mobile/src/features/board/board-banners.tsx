@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '../../i18n/use-language';
 import { Banner } from '../../ui/banner';
+import { insertNoBreakSpaces } from '../../ui/no-break-spaces';
 import { useWillAlertsFire } from '../alerts/use-will-alerts-fire';
 import type { FeedStatus } from '../feed/feed-controller';
 import { useNow } from '../feed/feed-provider';
@@ -67,7 +68,7 @@ export function AlertBanner({ alert, feed, onLeave }: AlertBannerProps): ReactNo
       tone="action"
       icon={BellRingingIcon}
       title={alert.name ?? t('board.banner.alertMatches')}
-      message={formatCriteria(alert, feed.tents, language)}
+      message={insertNoBreakSpaces(formatCriteria(alert, feed.tents, language))}
       action={{ label: t('common.close'), onPress: onLeave }}
     />
   );

@@ -1,13 +1,13 @@
 import { type Counts, joinTextParts } from '@festival-tables/domain';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LozengeBackground } from '../../ui/lozenge-background';
+import { insertNoBreakSpaces } from '../../ui/no-break-spaces';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { MAX_HEADER_FONT_SCALE } from './header-font-scale';
 
 interface CountSummaryProps {
   counts: Counts;
@@ -25,8 +25,9 @@ interface BoardHeaderProps {
 export function BoardHeader({ summary, accessory, children }: BoardHeaderProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasChildren = Children.toArray(children).length > 0;
   return (
-    <View style={[{ paddingTop: insets.top + SPACING.sm }, !children && styles.withoutChildren]}>
+    <View style={[{ paddingTop: insets.top + SPACING.sm }, !hasChildren && styles.withoutChildren]}>
       <LozengeBackground />
       <View style={styles.titleLine}>
         {summary ? (
@@ -65,11 +66,11 @@ function CountSummary({ counts, totalCount }: CountSummaryProps): ReactNode {
         {counts.free}
       </Text>
       <View style={styles.fill}>
-        <Text variant="time" color="onHeader" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+        <Text variant="time" color="onHeader">
           {title}
         </Text>
-        <Text variant="detail" color="onHeaderSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-          {subtitle}
+        <Text variant="detail" color="onHeaderSecondary">
+          {insertNoBreakSpaces(subtitle)}
         </Text>
       </View>
     </View>

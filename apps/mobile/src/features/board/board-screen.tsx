@@ -7,7 +7,7 @@ import { Screen, ScreenScrollView } from '../../ui/screen';
 import { useFeed } from '../feed/feed-provider';
 import { useManualRefresh } from '../feed/use-manual-refresh';
 import { BoardHeader } from './board-header';
-import { BoardSkeleton } from './board-skeleton';
+import { BoardSkeleton, HeaderSkeleton } from './board-skeleton';
 import { LoadedBoard } from './loaded-board';
 
 export function BoardScreen(): ReactNode {
@@ -17,9 +17,11 @@ export function BoardScreen(): ReactNode {
   if (feed) return <LoadedBoard feed={feed} />;
 
   const isOffline = status === 'offline';
+  const isLoading = status === 'loading';
+  const header = <BoardHeader summary={null}>{isLoading && <HeaderSkeleton />}</BoardHeader>;
   return (
-    <Screen statusBarStyle="light" header={<BoardHeader summary={null} />}>
-      {status === 'loading' ? (
+    <Screen statusBarStyle="light" header={header}>
+      {isLoading ? (
         <BoardSkeleton />
       ) : (
         <ScreenScrollView>

@@ -31,9 +31,8 @@ export function formatCardDetails(card: CardContent, t: TFunction, language: Lan
 
 /** "seen 2 min ago", or "New · just now". */
 export function formatCardAge({ ageMinutes, isNew }: CardContent, t: TFunction): string {
-  return isNew
-    ? joinTextParts([t('board.card.new'), formatAge(ageMinutes, t)])
-    : formatSeenAge(ageMinutes, t);
+  const age = formatAge(ageMinutes, t);
+  return isNew ? joinTextParts([t('board.card.new'), age]) : t('board.card.seen', { age });
 }
 
 /** What a screen reader says for the whole card. */
@@ -51,7 +50,7 @@ export function formatCardLabel(
     ...listTableFacts(card, t),
     formatBookingType(card.bookingType, language),
     card.isNew ? t('board.card.new') : null,
-    formatSeenAge(card.ageMinutes, t),
+    t('board.card.seenLabel', { age: formatAge(card.ageMinutes, t) }),
   ]
     .filter(Boolean)
     .join(', ');
@@ -62,8 +61,4 @@ function listTableFacts({ areaCount, area, seats }: CardContent, t: TFunction): 
     areaCount > 1 ? t('board.card.areas', { areaCount }) : area,
     seats === null ? null : t('board.card.seats', { count: seats }),
   ];
-}
-
-function formatSeenAge(ageMinutes: number, t: TFunction): string {
-  return ageMinutes === 0 ? t('board.card.seenNow') : t('board.card.seen', { age: formatAge(ageMinutes, t) });
 }

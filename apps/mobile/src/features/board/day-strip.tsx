@@ -7,10 +7,10 @@ import { useLanguage } from '../../i18n/use-language';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
+import { useFontScale } from '../../ui/use-layout-scale';
 import { useMotionDuration } from '../../ui/use-motion-duration';
 import { useTheme } from '../../ui/use-theme';
 import type { StripDay } from './board-content';
-import { MAX_HEADER_FONT_SCALE } from './header-font-scale';
 
 const DAY_WIDTH = 50;
 const DAY_GAP = 6;
@@ -22,11 +22,11 @@ interface DayStripProps {
 }
 
 export function DayStrip({ days, activeDate, onSelect }: DayStripProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const isAnimated = useMotionDuration() > 0;
   const scrollRef = useRef<ScrollViewInstance>(null);
 
-  const dayWidth = DAY_WIDTH * Math.min(Math.max(fontScale, 1), MAX_HEADER_FONT_SCALE);
+  const dayWidth = DAY_WIDTH * useFontScale();
   const activeIndex = days.findIndex((day) => day.date === activeDate);
   const centeredOffset = Math.max(
     0,
@@ -72,11 +72,7 @@ function DayButton({ date, listingCount, width, isActive, onPress }: DayButtonPr
   const { shortWeekday, dayOfMonth } = getDateParts(date, language);
   const isEmpty = listingCount === 0;
   const freeText = t('board.day.free', { freeCount: listingCount });
-  const textProps = {
-    color: isActive ? 'header' : 'onHeader',
-    maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE,
-    numberOfLines: 1,
-  } as const;
+  const textProps = { color: isActive ? 'header' : 'onHeader', numberOfLines: 1 } as const;
 
   return (
     <Touchable

@@ -14,7 +14,6 @@ import { SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 import { useFeed, useNow } from '../feed/feed-provider';
 import { getTentCoverage } from '../feed/tent-coverage';
-import { MAX_HEADER_FONT_SCALE } from './header-font-scale';
 
 /** A server without its database still answers, with its last snapshot. */
 const MAX_LIVE_AGE_MS = 3 * MINUTE_MS;
@@ -42,7 +41,7 @@ export function FeedStatusLine({ feed }: { feed: FeedSnapshot }): ReactNode {
       <Text
         variant="caption"
         color="onHeaderSecondary"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+
         style={styles.text}
       >
         {t(isLive ? 'board.header.live' : 'board.header.checkedAt', { time, ...coverage })}

@@ -7,9 +7,8 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
+import { useIsNarrowScreen } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
-import { MAX_HEADER_FONT_SCALE } from './header-font-scale';
 
 interface FiltersButtonProps {
   activeFilterCount: number;
@@ -19,8 +18,7 @@ interface FiltersButtonProps {
 export function FiltersButton({ activeFilterCount, onPress }: FiltersButtonProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
-  const isLabelHidden = useIsNarrowScreen() || isLargeText;
+  const isLabelHidden = useIsNarrowScreen();
   const isActive = activeFilterCount > 0;
   return (
     <Touchable
@@ -40,7 +38,7 @@ export function FiltersButton({ activeFilterCount, onPress }: FiltersButtonProps
       )}
       {isActive && (
         <View style={[styles.badge, { backgroundColor: colors.onHeader }]}>
-          <Text variant="captionStrong" color="header" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          <Text variant="captionStrong" color="header">
             {activeFilterCount}
           </Text>
         </View>

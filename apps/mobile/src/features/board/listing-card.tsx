@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/use-language';
 import { BookingTypeChip } from '../../ui/booking-type-chip';
+import { insertNoBreakSpaces } from '../../ui/no-break-spaces';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
+import { useFontScale, useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import type { CardContent } from './board-rows';
 import { formatCardAge, formatCardDetails, formatHours, formatStartTime } from './card-text';
 
 /** The longest tent name is a single word, which has to shrink where it cannot wrap. */
 const MIN_NAME_FONT_SCALE = 0.6;
+const TIME_COLUMN_WIDTH = 56;
 
 interface ListingCardProps extends CardContent {
   /** Lies between the background and the content. */
@@ -24,6 +26,7 @@ export function ListingCard({ backdrop, ...card }: ListingCardProps): ReactNode 
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
 
@@ -35,14 +38,14 @@ export function ListingCard({ backdrop, ...card }: ListingCardProps): ReactNode 
       numberOfLines={1}
       adjustsFontSizeToFit
       minimumFontScale={MIN_NAME_FONT_SCALE}
-      style={styles.flexible}
+      style={styles.name}
     >
       {card.tentName}
     </Text>
   );
   const details = (
     <Text variant="detail" color="secondaryText" style={styles.flexible}>
-      {formatCardDetails(card, t, language)}
+      {insertNoBreakSpaces(formatCardDetails(card, t, language))}
     </Text>
   );
   const age = (
@@ -52,7 +55,7 @@ export function ListingCard({ backdrop, ...card }: ListingCardProps): ReactNode 
   );
 
   const timeColumn = (
-    <View style={styles.timeColumn}>
+    <View style={[styles.timeColumn, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}>
       <Text variant="time" style={styles.startTime}>
         {formatStartTime(card)}
       </Text>
@@ -101,9 +104,11 @@ export function ListingCard({ backdrop, ...card }: ListingCardProps): ReactNode 
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md, paddingVertical: 11 },
-  columns: { flexDirection: 'row', gap: SPACING.sm },
-  timeColumn: { minWidth: 57, gap: 1 },
-  startTime: { letterSpacing: -0.4 },
+  columns: { flexDirection: 'row', gap: SPACING.md },
+  timeColumn: { gap: 1 },
+  // Every start time begins with a 1, whose tabular form would take the gap before the name.
+  startTime: { fontVariant: ['proportional-nums'] },
+  name: { flexShrink: 1, letterSpacing: -0.2 },
   fill: { flex: 1 },
   flexible: { flexShrink: 1 },
   lines: { gap: 2 },

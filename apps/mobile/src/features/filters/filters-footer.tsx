@@ -2,11 +2,11 @@ import { type AlertValidationError, joinTextParts } from '@festival-tables/domai
 import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { SPACING } from '../../ui/tokens';
-import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
+import { useIsLargeText, useIsNarrowScreen, useScaledWidth } from '../../ui/use-layout-scale';
 import { AlertErrorBanner } from './alert-error-banner';
 
 /** Below this screen width, "Anwenden · 700 Tische" does not fit beside the other button. */
@@ -23,7 +23,7 @@ export function FiltersFooter({ matchCount, error, onSaveAsAlert, onApply }: Fil
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const isNarrowScreen = useIsNarrowScreen();
-  const hasRoomForUnit = useWindowDimensions().width >= MIN_WIDTH_FOR_UNIT;
+  const hasRoomForUnit = useScaledWidth() >= MIN_WIDTH_FOR_UNIT;
   const countText = hasRoomForUnit ? t('filters.tableCount', { count: matchCount }) : `${matchCount}`;
   return (
     <>

@@ -37,7 +37,7 @@ export function ToggleGroup<Value extends string>({
             onPress={() => onChange(toggleValue(selectedValues, value))}
             style={[
               styles.toggle,
-              !isLargeText && styles.sharedWidth,
+              !isLargeText && (options.length > 2 ? styles.third : styles.half),
               !isIconAboveLabel && styles.horizontal,
               isSelected
                 ? { backgroundColor: colors.action, borderColor: colors.action }
@@ -58,7 +58,9 @@ export function ToggleGroup<Value extends string>({
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
   horizontal: { flexDirection: 'row' },
-  sharedWidth: { flexGrow: 1 },
+  half: { flex: 1 },
+  // An exact third of a 360 pt screen is too narrow for "Nachmittag".
+  third: { flexGrow: 1, minWidth: '30%' },
   toggle: {
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

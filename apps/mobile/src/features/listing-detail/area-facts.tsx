@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/tokens';
+import { useIsLargeText } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import { type AreaRow, listAreaRows } from './area-rows';
 import { FactRow } from './fact-row';
@@ -16,6 +17,7 @@ const MAX_INLINE_AREA_COUNT = 3;
 export function AreaFacts({ listings }: Pick<ListingGroup, 'listings'>): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const label = t('listingDetail.areas', { count: listings.length });
   if (listings.length === 1) return <FactRow icon={MapPinIcon} label={label} value={listings[0].area} />;
 
@@ -23,7 +25,7 @@ export function AreaFacts({ listings }: Pick<ListingGroup, 'listings'>): ReactNo
   const formatTerms = ({ hours, seats }: AreaRow): string =>
     joinTextParts([hours, seats === null ? null : t('board.card.seats', { count: seats })]);
 
-  if (listings.length <= MAX_INLINE_AREA_COUNT) {
+  if (listings.length <= MAX_INLINE_AREA_COUNT && !isLargeText) {
     const lines = rows.map((row, index) => (
       <Text key={row.key} variant="detailStrong">
         {index > 0 && '\n'}

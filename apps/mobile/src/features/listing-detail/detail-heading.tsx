@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/use-language';
+import { insertNoBreakSpaces } from '../../ui/no-break-spaces';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
 import { useIsNarrowScreen } from '../../ui/use-layout-scale';
@@ -28,6 +29,7 @@ export function DetailHeading({ tentName, date, slot, hours }: DetailHeadingProp
   const { t } = useTranslation();
   const language = useLanguage();
   const isNarrowScreen = useIsNarrowScreen();
+  const slotText = capitalizeText(formatSlot(slot, language));
   return (
     <View style={styles.heading}>
       <Text
@@ -40,7 +42,7 @@ export function DetailHeading({ tentName, date, slot, hours }: DetailHeadingProp
         {tentName}
       </Text>
       <Text color="onHeaderSecondary">
-        {joinTextParts([formatLongFestivalDay(date, language), capitalizeText(formatSlot(slot, language))])}
+        {insertNoBreakSpaces(joinTextParts([formatLongFestivalDay(date, language), slotText]))}
       </Text>
       {hours && (
         <View accessible style={styles.hours}>

@@ -17,7 +17,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/tokens';
 import { useCloseScreen } from '../../ui/use-close-screen';
-import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
+import { MAX_BAR_FONT_SCALE, useIsNarrowScreen } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import { BookButton, BookingOptions } from './booking-actions';
 
@@ -47,8 +47,7 @@ export function DetailLayout({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const closeScreen = useCloseScreen();
-  const isLargeText = useIsLargeText();
-  const isFooterCompact = useIsNarrowScreen() || isLargeText;
+  const isFooterCompact = useIsNarrowScreen();
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
@@ -75,7 +74,12 @@ export function DetailLayout({
         />
         <IconButton variant="header" icon={CaretLeftIcon} label={t('common.back')} onPress={closeScreen} />
         <Animated.View aria-hidden style={[styles.title, titleStyle]}>
-          <Text variant="heading" color="onHeader" numberOfLines={1}>
+          <Text
+            variant="heading"
+            color="onHeader"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
         </Animated.View>

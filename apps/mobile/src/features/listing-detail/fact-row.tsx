@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
+import { useIsNarrowScreen } from '../../ui/use-layout-scale';
 
 interface FactRowProps {
   icon: IconSource;
@@ -15,6 +16,8 @@ interface FactRowProps {
 }
 
 export function FactRow({ icon, label, value, children }: FactRowProps): ReactNode {
+  // On a narrow screen a long value wraps, and then starts below the label.
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <View accessible style={styles.row}>
       <Icon source={icon} size={20} />
@@ -24,7 +27,7 @@ export function FactRow({ icon, label, value, children }: FactRowProps): ReactNo
             {label}
           </Text>
           {value !== undefined && (
-            <Text variant="detailStrong" align="right" style={styles.value}>
+            <Text variant="detailStrong" style={[styles.value, !isNarrowScreen && styles.endAligned]}>
               {value}
             </Text>
           )}
@@ -39,5 +42,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, padding: 14 },
   content: { flex: 1, gap: SPACING.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
+  endAligned: { flexGrow: 1, textAlign: 'right' },
 });

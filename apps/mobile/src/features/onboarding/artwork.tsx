@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../ui/tokens';
+import { MaxFontScaleContext } from '../../ui/use-layout-scale';
 
 const DESIGN_WIDTH = 390;
 
@@ -21,7 +22,7 @@ export function Artwork({ width, height, children }: ArtworkProps): ReactNode {
         onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
         style={[styles.content, { transform: [{ scale }] }]}
       >
-        {children}
+        <MaxFontScaleContext value={1}>{children}</MaxFontScaleContext>
       </View>
     </View>
   );

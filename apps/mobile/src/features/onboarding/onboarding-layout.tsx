@@ -6,7 +6,12 @@ import { LozengeBackground } from '../../ui/lozenge-background';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/tokens';
-import { useIsNarrowScreen } from '../../ui/use-layout-scale';
+import {
+  MAX_BAR_FONT_SCALE,
+  MaxFontScaleContext,
+  useFontScale,
+  useIsNarrowScreen,
+} from '../../ui/use-layout-scale';
 import { Artwork } from './artwork';
 
 const MIN_ARTWORK_HEIGHT = 200;
@@ -16,7 +21,7 @@ const TEXT_AREA_HEIGHT = { regular: 380, narrow: 320 };
 function useArtworkHeight(): number {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const textAreaHeight = TEXT_AREA_HEIGHT[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  const textAreaHeight = TEXT_AREA_HEIGHT[useIsNarrowScreen() ? 'narrow' : 'regular'] * useFontScale();
   return Math.max(MIN_ARTWORK_HEIGHT, height - textAreaHeight - insets.bottom);
 }
 
@@ -38,7 +43,7 @@ export function OnboardingLayout({ controls, children }: OnboardingLayoutProps):
         {children}
       </ScrollView>
       <View style={[styles.controls, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}>
-        {controls}
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{controls}</MaxFontScaleContext>
       </View>
     </Screen>
   );

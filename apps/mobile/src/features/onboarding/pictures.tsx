@@ -9,7 +9,7 @@ import { Icon } from '../../ui/icon';
 import { Illustration } from '../../ui/illustrations/illustration';
 import { Text } from '../../ui/text';
 import { RADIUS, SPACING } from '../../ui/tokens';
-import { useIsLargeText, useIsNarrowScreen } from '../../ui/use-layout-scale';
+import { useIsNarrowScreen } from '../../ui/use-layout-scale';
 import { useTheme } from '../../ui/use-theme';
 import type { CardContent } from '../board/board-rows';
 import { ListingCard } from '../board/listing-card';
@@ -51,12 +51,11 @@ const EVENING_TABLE: CardContent = {
 };
 
 export function BoardPicture(): ReactNode {
-  // Cards are taller in these layouts, and three would shrink until they were unreadable.
+  // Cards are taller on a narrow screen, and three would shrink until they were unreadable.
   const isNarrowScreen = useIsNarrowScreen();
-  const isLargeText = useIsLargeText();
   return (
     <>
-      {!isNarrowScreen && !isLargeText && (
+      {!isNarrowScreen && (
         <FloatingCard scale={0.9}>
           <ListingCard {...MIDDAY_TABLE} />
         </FloatingCard>
@@ -120,7 +119,7 @@ export function NotificationsPicture(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Text variant="count" color="onHeader" align="center" allowFontScaling={false} style={styles.clock}>
+      <Text variant="count" color="onHeader" align="center" style={styles.clock}>
         09:41
       </Text>
       <FloatingCard>

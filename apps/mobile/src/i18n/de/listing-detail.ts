@@ -30,7 +30,7 @@ export const listingDetail: Translation<typeof english> = {
   gone: {
     title: 'Dieser Tisch ist vielleicht weg',
     message: 'Das Zelt zeigt ihn nicht mehr an. Versuchen kannst du es trotzdem.',
-    setAlert: 'Alarm, wenn er wieder frei wird',
+    setAlert: 'Sag mir, wenn er frei wird',
     messageWithAlert: 'Das Zelt zeigt ihn nicht mehr an. Falls er wieder frei wird, hast du einen Alarm.',
     endedMessage: 'Seine Zeit ist vorbei.',
   },
@@ -40,7 +40,7 @@ export const listingDetail: Translation<typeof english> = {
     message: 'Der Tisch kann gut noch frei sein. Bist du mit dem Internet verbunden?',
   },
   unknown: {
-    title: 'Dieser Tisch ist nicht mehr gelistet',
+    title: 'Dieser Tisch wird nicht mehr angeboten',
     message: 'Vielleicht hat ihn jemand gebucht. Alle freien Tische findest du in der Übersicht.',
     openBoard: 'Zur Übersicht',
   },

@@ -15,7 +15,7 @@ export const onboarding: Translation<typeof english> = {
   independence: {
     title: 'Du buchst\ndirekt beim Zelt',
     message:
-      'Wir sind unabhängig von Stadt und Zelten, buchen nichts und verkaufen nichts. Ein Tipp öffnet die offizielle Seite.',
+      'Wir sind unabhängig von Stadt und Zelten, buchen nichts und verkaufen nichts. Gebucht wird auf der offiziellen Seite.',
     crashReporting: 'Die App sendet anonyme Absturzberichte. In den Einstellungen kannst du das abschalten.',
   },
   permission: {

@@ -6,7 +6,7 @@ export const tentStatus: Translation<typeof english> = {
   checkedCount: '{{checkedCount}} von {{tentCount}} Zelten geprüft',
   explanation:
     'Wenn wir die Seite eines Zelts nicht lesen können, sagen wir es. Du kannst immer selbst nachsehen.',
-  outdated: 'Zuletzt aktualisiert: {{time}}',
+  outdated: 'Stand {{time}}',
   notChecked: 'Gerade nicht geprüft',
   live: 'Live',
   checked: 'Geprüft',
@@ -20,7 +20,7 @@ export const tentStatus: Translation<typeof english> = {
     ok: 'Geprüft',
     pending: 'Wartet auf die erste Prüfung',
     unreachable: 'Seite nicht erreichbar',
-    blocked: 'Die Seite des Zelts lässt uns nicht nachsehen',
+    blocked: 'Die Seite lässt uns nicht nachsehen',
     unrecognized: 'Die Seite hat sich geändert, wir können sie noch nicht lesen',
     disabled: 'Dieses Zelt prüfen wir zurzeit nicht',
   },

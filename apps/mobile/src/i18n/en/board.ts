@@ -24,7 +24,7 @@ export const board = {
     seats_one: '{{count}}\u00a0seat',
     seats_other: '{{count}}\u00a0seats',
     seen: 'seen {{age}}',
-    seenNow: 'seen just now',
+    seenLabel: 'seen {{age}}',
     new: 'New',
     hours: '{{startTime}} to {{endTime}}',
     estimatedHours: 'about {{startTime}} to {{endTime}}',
