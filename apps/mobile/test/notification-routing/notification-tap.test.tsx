@@ -3,7 +3,7 @@ import { buildAlert, buildFeed, buildListing, TEST_NOW } from '@festival-tables/
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../dev/fakes/fake-notifications';
-import { advanceTime, openTab, pressButton, renderApp } from '../support/render-app';
+import { advanceTime, openTab, pressButton, pressCheckbox, renderApp } from '../support/render-app';
 
 const BOOK_LABEL = 'Book on the tent’s official page';
 const GONE_NOTICE = 'That table is already gone. Here’s what is free now.';
@@ -157,4 +157,16 @@ test.each([
   await tapNotification(services, { alertId: ALERT.id });
 
   expect(screen.getByText('Matches for your alert')).toBeOnTheScreen();
+});
+
+test('a table that is gone leaves an open editor and its draft beneath Table detail', async () => {
+  const { services } = await renderApp({ url: '/alert-editor', services: { feed: buildFeed() } });
+  await pressCheckbox('Evening');
+  services.feedSource.setFeed(LATER_EMPTY_FEED);
+
+  await tapNotification(services);
+  expect(screen.getByRole('heading', { name: 'This table is no longer listed' })).toBeOnTheScreen();
+
+  await pressButton('Back');
+  expect(screen.getByRole('checkbox', { name: 'Evening' })).toBeChecked();
 });

@@ -1,5 +1,5 @@
 import type { ListingNotificationData } from '@festival-tables/domain';
-import { useIsFocused, useRouter } from 'expo-router';
+import { useIsFocused, useNavigation, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +27,7 @@ export function useListingCheck(
 ): ListingCheck {
   const { t } = useTranslation();
   const router = useRouter();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const showToast = useShowToast();
   const { refresh } = useFeed();
@@ -35,8 +36,9 @@ export function useListingCheck(
   );
 
   const handleGone = useEffectEvent(() => {
-    // Leaving would also close a screen that a later notification opened on top.
-    if (!isFocused) {
+    // Leaving would also close a screen that a later notification opened on top, or an editor with a draft.
+    const isEditorOpen = navigation.getState()?.routes.some(({ name }) => name === 'alert-editor');
+    if (!isFocused || isEditorOpen) {
       setCheckState('checked');
       return;
     }
