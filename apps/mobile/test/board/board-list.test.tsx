@@ -145,6 +145,36 @@ test('mounts only a window of 700 listings', async () => {
   expect(listCardLabels().length).toBeLessThan(30);
 });
 
+describe('a table on a new first day', () => {
+  const EARLIER_LISTING = buildListing({ id: 'earlier', date: '2026-09-19' });
+
+  test('gets its own sticky heading at the top of the list', async () => {
+    const { services } = await renderListings([TENT_A_LISTING]);
+
+    await publishListings(services, [EARLIER_LISTING, TENT_A_LISTING]);
+
+    // The sticky heading is a hidden copy of the one in the list.
+    expect(screen.getAllByText('Sat 19 Sep', { includeHiddenElements: true })).toHaveLength(2);
+  });
+
+  test('selects its day in the strip at the top of the list', async () => {
+    const { services } = await renderListings([TENT_A_LISTING]);
+
+    await publishListings(services, [EARLIER_LISTING, TENT_A_LISTING]);
+
+    expect(screen.getByRole('button', { name: 'Saturday 19 September, 1 free' })).toBeSelected();
+  });
+
+  test('leaves a scrolled list on its day', async () => {
+    const { services } = await renderListings([TENT_A_LISTING, TENT_B_LISTING]);
+    await fireEvent.scroll(screen.getByText('Tent A'), { nativeEvent: { contentOffset: { x: 0, y: 50 } } });
+
+    await publishListings(services, [EARLIER_LISTING, TENT_A_LISTING, TENT_B_LISTING]);
+
+    expect(screen.getByRole('button', { name: 'Sunday 20 September, 2 free' })).toBeSelected();
+  });
+});
+
 describe('day strip', () => {
   test('disables a day without tables', async () => {
     await renderApp();

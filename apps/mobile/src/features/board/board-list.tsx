@@ -16,10 +16,8 @@ import { SPACING } from '../../ui/tokens';
 import { BoardCard } from './board-card';
 import type { BoardRow } from './board-rows';
 import { DayHeading } from './day-heading';
+import { useListKey } from './use-list-key';
 import type { TouchHandlers } from './use-touch-hold';
-
-// A list that is scrolled keeps its visible rows in position. One at its top shows a new first day.
-const CONTENT_POSITION = { autoscrollToTopThreshold: SPACING.xs };
 
 export interface BoardListHandle {
   scrollToDate: (date: string) => Promise<void>;
@@ -47,6 +45,7 @@ export function BoardList({
   const router = useRouter();
   const listRef = useRef<FlashListRef<BoardRow>>(null);
   const isScrollingToDate = useRef(false);
+  const { listKey, trackScroll } = useListKey(rows[0]?.date);
   useScrollToTop(listRef);
 
   const headingIndices = useMemo(
@@ -88,6 +87,7 @@ export function BoardList({
 
   return (
     <FlashList
+      key={listKey}
       ref={listRef}
       data={rows}
       renderItem={renderRow}
@@ -97,7 +97,7 @@ export function BoardList({
       stickyHeaderIndices={headingIndices}
       onLoad={() => handleStickyIndexChange(0)}
       onChangeStickyIndex={handleStickyIndexChange}
-      maintainVisibleContentPosition={CONTENT_POSITION}
+      onScroll={trackScroll}
       refreshControl={refreshControl}
       {...touchHandlers}
       contentContainerStyle={styles.content}

@@ -93,7 +93,7 @@ export function ListingCard({ backdrop, ...card }: ListingCardProps): ReactNode 
           {name}
           {chip}
         </View>
-        <View style={[styles.line, styles.baseline]}>
+        <View style={[styles.line, styles.detailLine]}>
           {details}
           {age}
         </View>
@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
   flexible: { flexShrink: 1 },
   lines: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
-  baseline: { alignItems: 'baseline' },
+  detailLine: { alignItems: 'baseline', gap: SPACING.md },
   statusLine: { flexWrap: 'wrap', paddingTop: 6 },
 });
