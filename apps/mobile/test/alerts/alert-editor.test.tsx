@@ -79,6 +79,12 @@ describe('saving', () => {
   });
 });
 
+test('disables Reset while nothing is selected', async () => {
+  await openNewAlert();
+
+  expect(screen.getByRole('button', { name: 'Reset' })).toBeDisabled();
+});
+
 describe('validation', () => {
   test('acceptance 5: saving with every field cleared shows an error and saves nothing', async () => {
     const { services, getPathname } = await openExistingAlert();

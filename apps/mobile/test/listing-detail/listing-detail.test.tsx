@@ -5,7 +5,7 @@ import { listAreaNames } from '../../dev/fakes/sample-listings';
 import { serveWithBehavior } from '../../dev/scenarios/board';
 import { advanceTime, pressButton, renderApp } from '../support/render-app';
 
-const BOOK_LABEL = 'Book on the tent’s official page';
+const BOOK_LABEL = "Book on the tent's official page";
 const GONE_TITLE = 'This table may be gone';
 const OFFER_LABEL = 'Alert me if it comes back';
 const LISTING = buildListing({ id: 'a', area: 'Balkon' });

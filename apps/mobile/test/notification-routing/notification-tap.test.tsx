@@ -5,7 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../dev/fakes/fake-notifications';
 import { advanceTime, openTab, pressButton, pressCheckbox, renderApp } from '../support/render-app';
 
-const BOOK_LABEL = 'Book on the tent’s official page';
+const BOOK_LABEL = "Book on the tent's official page";
 const GONE_NOTICE = 'That table is already gone. Here’s what is free now.';
 const LISTING = buildListing({
   id: 'a',

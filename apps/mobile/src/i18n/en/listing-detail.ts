@@ -20,7 +20,7 @@ export const listingDetail = {
     estimatedHours: 'This tent publishes no hours, so we show the usual ones.',
     prepayment: 'Tents usually ask you to prepay food and drink vouchers for the whole table.',
   },
-  book: 'Book on the tent’s official page',
+  book: "Book on the tent's official page",
   switchBrowser: { external: 'Open in my browser instead', 'in-app': 'Open in the app instead' },
   independence: 'You book directly with the tent. The app takes no part.',
   openFailed: 'Couldn’t open the tent’s page. Try again, or use the other browser.',
