@@ -59,7 +59,7 @@ export async function readAllTents({ context, createAdapter }: SimulatorWatch): 
   };
   for (const { readers } of await createReaderGroups(createAdapter, context)) {
     for (const reader of readers) {
-      await reader.readIndex(readContext, []);
+      await reader.readIndex(readContext, () => []);
       for (const entry of reader.listEntries()) await reader.readDetails(entry, readContext);
     }
   }

@@ -28,8 +28,7 @@ export const seasonSchema = z
   );
 export type Season = z.infer<typeof seasonSchema>;
 
-export const seasonPhaseSchema = z.enum(['before', 'during', 'after']);
-export type SeasonPhase = z.infer<typeof seasonPhaseSchema>;
+export type SeasonPhase = 'before' | 'during' | 'after';
 
 export function getSeasonPhase(season: Season, nowMs: number): SeasonPhase {
   const today = toFestivalTime(nowMs, season.timeZone).date;

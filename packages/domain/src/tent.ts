@@ -11,14 +11,7 @@ export const tentIdSchema = z
 // A pattern rather than z.url(): the phone's URL polyfill is too slow to run on every listing of a feed.
 export const bookingUrlSchema = z.string().regex(/^https:\/\/[^\s/]\S*$/, 'must be an https URL');
 
-export const tentStatusSchema = z.enum([
-  'ok',
-  'pending',
-  'unreachable',
-  'blocked',
-  'unrecognized',
-  'disabled',
-]);
+const tentStatusSchema = z.enum(['ok', 'pending', 'unreachable', 'blocked', 'unrecognized', 'disabled']);
 export type TentStatus = z.infer<typeof tentStatusSchema>;
 
 export const tentSchema = z.object({

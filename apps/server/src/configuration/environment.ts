@@ -10,6 +10,8 @@ const APNS_VARIABLES = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_TO
 // No message quotes a value, because several values are secrets.
 const requiredSchema = z.string('must be set');
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
+const originSchema = httpUrlSchema.regex(/^https?:\/\/[^/?#]+\/?$/, 'must be an origin, without a path');
+const databaseUrlSchema = z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' });
 
 const portSchema = z
   .string()
@@ -44,9 +46,7 @@ const portalEnvironmentSchema = z.object({
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: requiredSchema.pipe(
-      z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
-    ),
+    DATABASE_URL: requiredSchema.pipe(databaseUrlSchema),
     SESSION_SECRET: requiredSchema.min(
       MIN_SESSION_SECRET_LENGTH,
       `must have at least ${MIN_SESSION_SECRET_LENGTH} characters`,
@@ -60,9 +60,9 @@ const environmentSchema = z
     APNS_KEY_ID: z.string().optional(),
     APNS_TEAM_ID: z.string().optional(),
     APNS_TOPIC: z.string().optional(),
-    APNS_ORIGIN: httpUrlSchema.default('https://api.push.apple.com'),
+    APNS_ORIGIN: originSchema.default('https://api.push.apple.com'),
     FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
-    FCM_ORIGIN: httpUrlSchema.default('https://fcm.googleapis.com'),
+    FCM_ORIGIN: originSchema.default('https://fcm.googleapis.com'),
     SENTRY_DSN: httpUrlSchema.regex(/^https?:\/\/\w+(:\w*)?@.+\/\d+$/, 'must be a Sentry DSN').optional(),
   })
   .superRefine((environment, context) => {
@@ -90,6 +90,11 @@ export function parsePortalEnvironment(
   variables: NodeJS.ProcessEnv,
 ): z.infer<typeof portalEnvironmentSchema> {
   return parseVariables(portalEnvironmentSchema, variables);
+}
+
+/** Parses only `DATABASE_URL`, which may be unset. */
+export function parseDatabaseUrl(variables: NodeJS.ProcessEnv): string | undefined {
+  return parseVariables(z.object({ DATABASE_URL: databaseUrlSchema.optional() }), variables).DATABASE_URL;
 }
 
 /** An empty value counts as unset. Throws a one-line `ConfigurationError` that names each bad variable. */

@@ -23,6 +23,8 @@ export function createConnectionConfig(databaseUrl: string, queryTimeoutMs: numb
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: queryTimeoutMs,
+    // PostgreSQL does not notice that a client has left. The query would keep its locks and its connection slot.
+    statement_timeout: queryTimeoutMs,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Only in this mode does pg close a connection whose query timed out. Otherwise it returns to the pool.
     pipeline: true,

@@ -2,6 +2,7 @@ import {
   countOpenListings,
   type FeedSnapshot,
   type FeedTent,
+  getSeasonPhase,
   GONE_LISTING_VISIBILITY_MS,
   hasListingEnded,
   isDateInSeason,
@@ -65,12 +66,14 @@ function buildFeedTent(tent: FestivalTent, input: FeedInput): FeedTent {
     bookingUrl: tent.bookingUrl,
     active: tent.active,
     sortOrder: tent.sortOrder,
-    status: tent.active ? getTentStatus(state, input) : 'disabled',
+    status: tent.active ? getFeedStatus(state, input) : 'disabled',
     lastSuccessfulReadAt: state?.lastSuccessfulReadAt?.toISOString() ?? null,
   };
 }
 
-function getTentStatus(state: TentStateRow | undefined, { festival, nowMs }: FeedInput): TentStatus {
+function getFeedStatus(state: TentStateRow | undefined, { festival, nowMs }: FeedInput): TentStatus {
+  // The watcher idles after the season, which is no fault of a portal.
+  if (getSeasonPhase(festival.season, nowMs) === 'after') return 'disabled';
   if (!state) return 'pending';
   if (state.status !== 'ok') return state.status;
 

@@ -18,7 +18,7 @@ export interface PortalRead {
 }
 
 /** Covers every listing that belongs to none of `entries`. A portal without details has only `offers`. */
-export interface IndexRead extends PortalRead {
+interface IndexRead extends PortalRead {
   entries: IndexEntry[];
 }
 

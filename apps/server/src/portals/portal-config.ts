@@ -11,5 +11,4 @@ export const portalConfigSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('festzelt-livewire'), url: portalUrlSchema }),
   z.strictObject({ type: z.literal('kaefer'), url: portalUrlSchema }),
 ]);
-export type PortalConfig = z.infer<typeof portalConfigSchema>;
-export type PortalType = PortalConfig['type'];
+export type PortalType = z.infer<typeof portalConfigSchema>['type'];

@@ -1,5 +1,4 @@
-import { SECOND_MS } from '@festival-tables/domain';
-
+import { parseRetryAfterMs } from '../retry-after.ts';
 import { PortalError, type PortalFailure } from './portal-error.ts';
 import type { PortalResponse } from './portal-transport.ts';
 
@@ -31,12 +30,4 @@ export function assertSuccessfulResponse(response: PortalResponse, nowMs: number
   throw new PortalError(failure, `${response.url.href} responded with status ${response.status}${detail}`, {
     retryAfterMs: parseRetryAfterMs(response.headers.get('retry-after') ?? '', nowMs),
   });
-}
-
-/** `Retry-After` is a number of seconds or an HTTP date. */
-function parseRetryAfterMs(header: string, nowMs: number): number | null {
-  if (/^\d{1,9}$/.test(header)) return Number(header) * SECOND_MS;
-  // `Date.parse` also accepts text such as "-1", so the zone of an HTTP date is required.
-  const retryAtMs = header.endsWith(' GMT') ? Date.parse(header) : NaN;
-  return Number.isNaN(retryAtMs) ? null : Math.max(0, retryAtMs - nowMs);
 }

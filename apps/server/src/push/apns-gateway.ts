@@ -1,6 +1,6 @@
 import type { KeyObject } from 'node:crypto';
 
-import { MINUTE_MS, SECOND_MS } from '@festival-tables/domain';
+import { MINUTE_MS, parseJson, SECOND_MS } from '@festival-tables/domain';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 
@@ -8,8 +8,8 @@ import type { Clock } from '../clock.ts';
 import {
   createPushClient,
   DEFAULT_REQUEST_TIMEOUT_MS,
-  parseResponseBody,
   type PushResponse,
+  toConnectionFailure,
 } from './push-client.ts';
 import type { PushGateway, PushMessage, PushResult } from './push-gateway.ts';
 import { buildApnsPayload } from './push-payload.ts';
@@ -79,22 +79,14 @@ export function createApnsGateway({
     return result;
   }
 
-  return {
-    sendMessage: (message) =>
-      postMessage(message).catch((error: unknown) => ({
-        status: 'retry',
-        reason: String(error),
-        retryAfterMs: 0,
-      })),
-    close: client.close,
-  };
+  return { sendMessage: (message) => postMessage(message).catch(toConnectionFailure), close: client.close };
 }
 
 function toPushResult(response: PushResponse): PushResult {
   const { statusCode } = response;
   if (statusCode === 200) return { status: 'delivered' };
 
-  const errorBody = errorBodySchema.safeParse(parseResponseBody(response)).data;
+  const errorBody = parseJson(response.body, errorBodySchema);
   const reason = errorBody?.reason ?? `HTTP ${statusCode}`;
   if (statusCode === 410) return { status: 'dead-token', invalidatedAtMs: errorBody?.timestamp ?? null };
   if (statusCode === 429 || statusCode >= 500 || reason === EXPIRED_TOKEN_REASON) {

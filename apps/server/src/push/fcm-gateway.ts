@@ -1,13 +1,14 @@
-import { MINUTE_MS, SECOND_MS } from '@festival-tables/domain';
+import { MINUTE_MS, parseJson, SECOND_MS } from '@festival-tables/domain';
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
 
 import type { Clock } from '../clock.ts';
+import { parseRetryAfterMs } from '../retry-after.ts';
 import {
   createPushClient,
   DEFAULT_REQUEST_TIMEOUT_MS,
-  parseResponseBody,
   type PushResponse,
+  toConnectionFailure,
 } from './push-client.ts';
 import type { FcmServiceAccount } from './push-credentials.ts';
 import type { PushGateway, PushMessage, PushResult } from './push-gateway.ts';
@@ -59,40 +60,28 @@ export function createFcmGateway({
     const fields = buildFcmPayload(message).message;
     const ttlSeconds = Math.max(0, Math.ceil((message.expiresAtMs - clock.now()) / SECOND_MS));
     const payload = { message: { ...fields, android: { ...fields.android, ttl: `${ttlSeconds}s` } } };
-    return toPushResult(await client.postJson(path, { authorization: `Bearer ${token}` }, payload));
+    const response = await client.postJson(path, { authorization: `Bearer ${token}` }, payload);
+    return toPushResult(response, clock.now());
   }
 
-  return {
-    sendMessage: (message) =>
-      postMessage(message).catch((error: unknown) => ({
-        status: 'retry',
-        reason: String(error),
-        retryAfterMs: 0,
-      })),
-    close: client.close,
-  };
+  return { sendMessage: (message) => postMessage(message).catch(toConnectionFailure), close: client.close };
 }
 
-function toPushResult(response: PushResponse): PushResult {
+function toPushResult(response: PushResponse, nowMs: number): PushResult {
   const { statusCode } = response;
   if (statusCode === 200) return { status: 'delivered' };
 
-  const error = errorBodySchema.safeParse(parseResponseBody(response)).data?.error;
+  const error = parseJson(response.body, errorBodySchema)?.error;
   const errorCode = error?.details.find((detail) => detail.errorCode !== undefined)?.errorCode;
   const reason = errorCode ?? error?.status ?? `HTTP ${statusCode}`;
   // The status alone does not mark a dead token: a wrong project id gives 404 too.
   if (errorCode === 'UNREGISTERED') return { status: 'dead-token', invalidatedAtMs: null };
-  if (statusCode === 429) {
-    return { status: 'retry', reason, retryAfterMs: getRetryAfterMs(response) ?? DEFAULT_QUOTA_DELAY_MS };
-  }
+
+  const retryAfterMs = parseRetryAfterMs(String(response.headers['retry-after'] ?? ''), nowMs);
+  if (statusCode === 429)
+    return { status: 'retry', reason, retryAfterMs: retryAfterMs ?? DEFAULT_QUOTA_DELAY_MS };
   if (statusCode >= 500) {
-    const retryAfterMs = Math.max(MIN_RETRY_DELAY_MS, getRetryAfterMs(response) ?? 0);
-    return { status: 'retry', reason, retryAfterMs };
+    return { status: 'retry', reason, retryAfterMs: Math.max(MIN_RETRY_DELAY_MS, retryAfterMs ?? 0) };
   }
   return { status: 'rejected', reason };
-}
-
-function getRetryAfterMs({ headers }: PushResponse): number | null {
-  const delaySeconds = Number(headers['retry-after']);
-  return delaySeconds > 0 ? delaySeconds * SECOND_MS : null;
 }

@@ -1,6 +1,8 @@
 import { HOUR_MS, SECOND_MS } from '@festival-tables/domain';
 import { type Dispatcher, Pool } from 'undici';
 
+import type { PushResult } from './push-gateway.ts';
+
 export const DEFAULT_REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 // The channel's SETTINGS frame lowers the stream limit, so a burst needs several connections.
@@ -26,10 +28,12 @@ export function createPushClient(origin: string, requestTimeoutMs: number): Push
   const poolOptions: Pool.Options & { useH2c: boolean } = {
     useH2c: true,
     connections: MAX_CONNECTION_COUNT,
-    // Apple asks providers to keep connections open. undici's PING frames detect a dead one.
+    // Apple asks providers to keep connections open.
     keepAliveTimeout: HOUR_MS,
     maxResponseSize: MAX_RESPONSE_BYTES,
-    h2Options: { maxConcurrentStreams: MAX_STREAM_COUNT },
+    // undici closes a connection whose PING is unanswered at the next one. With its default of 60 s, a
+    // connection that the network has dropped would take every attempt of the retry period.
+    h2Options: { maxConcurrentStreams: MAX_STREAM_COUNT, pingInterval: requestTimeoutMs },
   };
   const pool = new Pool(origin, poolOptions);
 
@@ -64,11 +68,7 @@ export function createPushClient(origin: string, requestTimeoutMs: number): Push
   };
 }
 
-/** Returns null for a body that is not JSON, such as a proxy's error page. */
-export function parseResponseBody({ body }: PushResponse): unknown {
-  try {
-    return JSON.parse(body);
-  } catch {
-    return null;
-  }
+/** The result of an attempt that got no response. */
+export function toConnectionFailure(error: unknown): PushResult {
+  return { status: 'retry', reason: String(error), retryAfterMs: 0 };
 }

@@ -36,7 +36,7 @@ export function startLeaderElection({
       query_timeout: QUERY_TIMEOUT_MS,
     });
     const connection = new AbortController();
-    client.on('error', () => connection.abort());
+    client.on('error', (error) => connection.abort(error));
     const signal = AbortSignal.any([stopSignal, connection.signal]);
 
     let leaderTask: BackgroundTask | undefined;
@@ -52,6 +52,7 @@ export function startLeaderElection({
         }
         await clock.sleep(HEARTBEAT_INTERVAL_MS, signal);
       }
+      connection.signal.throwIfAborted();
     } finally {
       if (leaderTask) logger.info('This instance is no longer the watcher');
       await leaderTask?.stop();

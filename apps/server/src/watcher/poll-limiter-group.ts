@@ -26,7 +26,7 @@ export async function pollLimiterGroup({
   context,
   signal,
 }: LimiterGroupOptions): Promise<void> {
-  const { festival, clock, logger } = context;
+  const { festival, clock, logger, errorReporter } = context;
   const { indexIntervalMs } = festival;
   const idleDelayMs = Math.min(SECOND_MS, indexIntervalMs / 10);
   // The previous watcher may have sent a request just now.
@@ -55,7 +55,9 @@ export async function pollLimiterGroup({
       await read();
     } catch (error) {
       if (signal.aborted || error instanceof TentPausedError) return;
-      logger.error({ err: error, tentId: reader.recorder.tent.id }, 'Could not store a portal read');
+      const tentId = reader.recorder.tent.id;
+      logger.error({ err: error, tentId }, 'Could not store a portal read');
+      errorReporter.reportError(error, { tentId });
     }
   }
 
@@ -71,9 +73,12 @@ export async function pollLimiterGroup({
         },
       };
       if (!isPaused(reader) && !isSeasonOver())
-        await runRead(reader, () => reader.readIndex(readContext, getDemand()));
+        await runRead(reader, () => reader.readIndex(readContext, getDemand));
 
-      deadlineMs = Math.max((startedAtMs ?? clock.now()) + indexIntervalMs, reader.recorder.pausedUntilMs);
+      // A read that a pause has postponed is due when the pause ends, not an interval later.
+      const isPostponed = startedAtMs === undefined && isPaused(reader);
+      const dueAtMs = isPostponed ? deadlineMs : (startedAtMs ?? clock.now()) + indexIntervalMs;
+      deadlineMs = Math.max(dueAtMs, reader.recorder.pausedUntilMs);
       // The request must be queued before the limiter gives away the last slot that precedes its deadline.
       const queueAtMs = Math.max(deadlineMs - 2 * minIntervalMs, reader.recorder.pausedUntilMs);
       await clock.sleep(queueAtMs - clock.now(), signal);

@@ -22,10 +22,11 @@ interface WatcherOptions extends Omit<WatcherContext, 'store'> {
 export function startWatcher(options: WatcherOptions): BackgroundTask {
   const { database, databaseUrl, createAdapter, notifyMatchingAlerts, ...dependencies } = options;
   const { festival, clock, logger } = dependencies;
-  const context = {
-    ...dependencies,
-    store: createWatcherStore({ database, festival, notifyMatchingAlerts }),
-  };
+
+  function watchPortals(signal: AbortSignal): Promise<void> {
+    const store = createWatcherStore({ database, festival, notifyMatchingAlerts, signal });
+    return pollPortals(createAdapter, { ...dependencies, store }, signal);
+  }
 
   return startLeaderElection({
     databaseUrl,
@@ -36,7 +37,7 @@ export function startWatcher(options: WatcherOptions): BackgroundTask {
         intervalMs: RESTART_DELAY_MS,
         clock,
         logger,
-        runTask: (signal) => pollPortals(createAdapter, context, signal),
+        runTask: watchPortals,
       }),
   });
 }

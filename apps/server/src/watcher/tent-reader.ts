@@ -1,4 +1,4 @@
-import { isDateInSeason } from '@festival-tables/domain';
+import { addDays, isDateInSeason, toFestivalTime } from '@festival-tables/domain';
 
 import type { ListingRow } from '../database/tables/listings.ts';
 import type { IndexEntry, PortalAdapter, ReadContext } from '../portals/portal-adapter.ts';
@@ -49,45 +49,73 @@ export class TentReader {
     return [...this.#entries.values()];
   }
 
-  async readIndex(readContext: ReadContext, demand: readonly DemandRow[]): Promise<void> {
+  /** `getDemand` is called after the read, because the first read is queued before the demand has loaded. */
+  async readIndex(readContext: ReadContext, getDemand: () => readonly DemandRow[]): Promise<void> {
     const read = await settleRead(this.#adapter.readIndex(readContext), readContext.signal);
     if (read instanceof PortalError) {
       await this.#recordFailure(recordIndexFailure(this.recorder.health, read.failure), read);
       return;
     }
 
-    const indexEntries = read.entries.filter((entry) =>
-      isDateInSeason(entry.date, this.#context.festival.season),
-    );
+    const indexEntries = this.#listCurrentEntries(read.entries);
     const entryIds = new Set(indexEntries.map((entry) => entry.id));
     const health = recordIndexSuccess(this.recorder.health, entryIds.size);
     const openListings = await this.recorder.recordSuccess(health, read, (entryId) => !entryIds.has(entryId));
     this.#entries = new Map(
-      indexEntries.map((entry) => [entry.id, this.#trackEntry(entry, openListings, demand)]),
+      indexEntries.map((entry) => [entry.id, this.#trackEntry(entry, openListings, getDemand())]),
     );
   }
 
   async readDetails(entry: TrackedEntry, readContext: ReadContext): Promise<void> {
     const entryId = entry.indexEntry.id;
     const read = await settleRead(entry.indexEntry.readDetails(readContext), readContext.signal);
-    // An index read that finished meanwhile is newer, and it no longer lists this entry.
-    if (!this.#entries.has(entryId) && !(read instanceof PortalError)) return;
+    // An index read that finished meanwhile is newer, and it has removed or replaced this entry.
+    if (this.#entries.get(entryId) !== entry && !(read instanceof PortalError)) return;
 
     // The attempt counts as failed until it is stored, so that a database fault backs off too.
     entry.isNew = false;
     entry.lastAttemptAtMs = this.#context.clock.now();
     entry.consecutiveFailureCount += 1;
+    const { health } = this.recorder;
     if (read instanceof PortalError) {
-      const health = recordDetailsFailure(this.recorder.health, read.failure, entryId, this.#entries.size);
-      await this.#recordFailure(health, read);
+      await this.#recordDetailsFailure(health, entryId, read);
       return;
     }
 
-    const health = recordDetailsSuccess(this.recorder.health);
-    const openListings = await this.recorder.recordSuccess(health, read, (id) => id === entryId);
-    entry.lastReadAtMs = entry.lastAttemptAtMs;
-    entry.hasPendingMiss = hasPendingMiss(entryId, openListings);
-    entry.consecutiveFailureCount = 0;
+    try {
+      const openListings = await this.recorder.recordSuccess(
+        recordDetailsSuccess(health),
+        read,
+        (id) => id === entryId,
+      );
+      entry.lastReadAtMs = entry.lastAttemptAtMs;
+      entry.hasPendingMiss = hasPendingMiss(entryId, openListings);
+      entry.consecutiveFailureCount = 0;
+    } catch (error) {
+      readContext.signal.throwIfAborted();
+      // Otherwise the readable index would keep the tent `ok` while none of its tables reaches the feed.
+      const { detailsStatus, failedEntryIds } = health;
+      await this.#recordDetailsFailure(
+        { ...this.recorder.health, detailsStatus, failedEntryIds },
+        entryId,
+        new PortalError('unreachable', `The details of entry "${entryId}" could not be stored`),
+      );
+      throw error;
+    }
+  }
+
+  /** Portals keep listing past shifts. Yesterday's entries stay, because a shift can end after midnight. */
+  #listCurrentEntries(indexEntries: readonly IndexEntry[]): IndexEntry[] {
+    const { festival, clock } = this.#context;
+    const yesterday = addDays(toFestivalTime(clock.now(), festival.season.timeZone).date, -1);
+    return indexEntries.filter(({ date }) => date >= yesterday && isDateInSeason(date, festival.season));
+  }
+
+  #recordDetailsFailure(health: TentHealth, entryId: string, error: PortalError): Promise<void> {
+    return this.#recordFailure(
+      recordDetailsFailure(health, error.failure, entryId, this.#entries.size),
+      error,
+    );
   }
 
   async #recordFailure(health: TentHealth, error: PortalError): Promise<void> {
@@ -107,7 +135,11 @@ export class TentReader {
     openListings: readonly ListingRow[],
     demand: readonly DemandRow[],
   ): TrackedEntry {
-    const entry = this.#entries.get(indexEntry.id) ?? this.#createEntry(indexEntry, openListings);
+    const trackedEntry = this.#entries.get(indexEntry.id);
+    const entry =
+      trackedEntry?.indexEntry.bookingType === indexEntry.bookingType
+        ? trackedEntry
+        : this.#createEntry(indexEntry, openListings);
     entry.indexEntry = indexEntry;
     entry.matchingAlertCount = countMatchingAlerts(demand, {
       tentId: this.recorder.tent.id,
@@ -120,7 +152,10 @@ export class TentReader {
 
   #createEntry(indexEntry: IndexEntry, openListings: readonly ListingRow[]): TrackedEntry {
     // After a restart, an entry with open listings is not new, so entries that are new still go first.
-    const knownListing = openListings.find((listing) => listing.entryId === indexEntry.id);
+    // An entry whose booking type has changed is new: its listings are wrong until it is read.
+    const knownListing = openListings.find(
+      ({ entryId, bookingType }) => entryId === indexEntry.id && bookingType === indexEntry.bookingType,
+    );
     return {
       indexEntry,
       reader: this,

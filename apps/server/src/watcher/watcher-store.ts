@@ -28,18 +28,24 @@ interface WatcherStoreOptions {
   database: Database;
   festival: Festival;
   notifyMatchingAlerts: NotificationService['notifyMatchingAlerts'];
+  /** Once it aborts, the writes that have not started are rejected: the next watcher may have newer reads. */
+  signal?: AbortSignal;
 }
 
 export function createWatcherStore({
   database,
   festival,
   notifyMatchingAlerts,
+  signal,
 }: WatcherStoreOptions): WatcherStore {
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   // One write at a time keeps reads in order, and leaves the pool to the API when every tent opens at once.
   function enqueueWrite<Result>(write: (transaction: Database) => Promise<Result>): Promise<Result> {
-    const result = lastWrite.then(() => database.transaction().execute(write));
+    const result = lastWrite.then(() => {
+      signal?.throwIfAborted();
+      return database.transaction().execute(write);
+    });
     lastWrite = Promise.allSettled([result]);
     return result;
   }

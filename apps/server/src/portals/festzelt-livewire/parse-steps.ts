@@ -91,7 +91,7 @@ function parseUpdateResponse(body: string): { $: CheerioAPI; snapshot: string } 
 // The selects do not mark the chosen option, so only the snapshot shows that the portal applied an update.
 // Its nesting is Livewire's own format, and an id can come back as a string or a number.
 function assertSnapshotValue(snapshot: string, field: LivewireUpdate['field'], value: string): void {
-  const matches = snapshot.matchAll(new RegExp(`"${field}":"?([^",}]*)`, 'g'));
+  const matches = [...snapshot.matchAll(new RegExp(`"${field}":"?([^",}]*)`, 'g'))];
   if (!snapshot.includes(LIVEWIRE_FORM_NAME) || !matches.some((match) => match[1] === value)) {
     throw new PortalError('unrecognized', `The response is not the form with ${field} "${value}"`);
   }
