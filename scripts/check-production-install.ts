@@ -4,9 +4,9 @@ import { cp, mkdtempDisposable } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { startServerProcess } from '../apps/server/benchmarks/support/server-process.ts';
 import { createTemporaryDatabase } from '../apps/server/dev/database-admin.ts';
 import { startApnsServer } from '../apps/server/dev/push-servers/apns-server.ts';
+import { startServerProcess } from '../apps/server/dev/server-process.ts';
 import { startPortalSimulator } from '../apps/server/dev/simulator/portal-simulator.ts';
 import { createSystemClock } from '../apps/server/src/clock.ts';
 import { DEFAULT_FESTIVAL_FILE, loadFestival } from '../apps/server/src/configuration/festival.ts';

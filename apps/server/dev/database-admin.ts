@@ -3,17 +3,18 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
 import { ConfigurationError } from '../src/configuration/configuration-error.ts';
+import { parseDatabaseUrl } from '../src/configuration/environment.ts';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@localhost:5432/festival_tables_dev';
 const CONNECTION_TIMEOUT_MS = 5000;
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   dropDatabase: () => Promise<void>;
 }
 
 export function getDevDatabaseUrl(): string {
-  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  return parseDatabaseUrl(process.env) ?? DEFAULT_DATABASE_URL;
 }
 
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {

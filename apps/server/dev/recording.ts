@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { dateSchema } from '@festival-tables/domain';
+import { dateSchema, isDateInSeason, type Season } from '@festival-tables/domain';
 import { z } from 'zod';
 
 import { ConfigurationError } from '../src/configuration/configuration-error.ts';
@@ -23,7 +23,7 @@ const snapshotSchema = z.object({
 export type RecordedSnapshot = z.infer<typeof snapshotSchema>;
 
 /** Loads a JSON Lines file with one snapshot on each line. */
-export async function loadRecording(path: string): Promise<RecordedSnapshot[]> {
+export async function loadRecording(path: string, season: Season): Promise<RecordedSnapshot[]> {
   const bytes = await readFile(path).catch((error: unknown) => {
     throw new ConfigurationError(`Cannot read the recording ${path}: ${String(error)}`);
   });
@@ -38,6 +38,11 @@ export async function loadRecording(path: string): Promise<RecordedSnapshot[]> {
       throw new ConfigurationError(`Line ${index + 1} of ${path} is not a snapshot: ${reason}`);
     }
   }
-  if (snapshots.length === 0) throw new ConfigurationError(`The recording ${path} has no snapshot`);
+  // Other dates are discarded, so an empty feed would equal every snapshot.
+  if (!snapshots.some(({ guestlists }) => guestlists.some(({ date }) => isDateInSeason(date, season)))) {
+    throw new ConfigurationError(
+      `The recording has no date in the season, ${season.startDate} to ${season.endDate}`,
+    );
+  }
   return snapshots;
 }

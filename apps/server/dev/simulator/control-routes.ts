@@ -31,37 +31,21 @@ function changeTable(
 ): TableChange | { error: string } {
   const { tents, season } = simulator.festival;
   const tent = tents.find(({ id }) => id === change.tentId);
-  if (!tent)
-    return describeChoices(
-      'tentId',
-      change.tentId,
-      tents.map(({ id }) => id),
-    );
+  const tentIds = tents.map(({ id }) => id);
+  if (!tent) return describeChoices('tentId', change.tentId, tentIds);
 
   const inventory = listTentInventory(tent, season);
   const shifts = inventory.filter(({ date }) => date === change.date);
-  if (shifts.length === 0)
-    return describeChoices(
-      'date',
-      change.date,
-      inventory.map(({ date }) => date),
-    );
+  const dates = inventory.map(({ date }) => date);
+  if (shifts.length === 0) return describeChoices('date', change.date, dates);
 
   const shift = shifts.find(({ label }) => label === change.shift);
-  if (!shift)
-    return describeChoices(
-      'shift',
-      change.shift,
-      shifts.map(({ label }) => label),
-    );
+  const shiftLabels = shifts.map(({ label }) => label);
+  if (!shift) return describeChoices('shift', change.shift, shiftLabels);
 
   const area = shift.areas.find(({ label }) => change.area === undefined || label === change.area);
-  if (!area)
-    return describeChoices(
-      'area',
-      change.area,
-      shift.areas.map(({ label }) => label),
-    );
+  const areaLabels = shift.areas.map(({ label }) => label);
+  if (!area) return describeChoices('area', change.area, areaLabels);
 
   const portal = simulator.getPortal(tent.id);
   if (change.action === 'open') portal.openArea(shift, area);

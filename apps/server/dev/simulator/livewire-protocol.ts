@@ -1,3 +1,4 @@
+import { parseJson } from '@festival-tables/domain';
 import { z } from 'zod';
 
 import {
@@ -19,7 +20,6 @@ import {
 import {
   createLivewireSessions,
   type FormState,
-  parseJsonOrNull,
   parseSnapshotState,
   type Session,
 } from './livewire-sessions.ts';
@@ -70,7 +70,7 @@ export function createLivewireProtocol(context: ProtocolContext): Protocol {
   }
 
   function findUpdateRoute({ url, headers, body }: SimulatedRequest): ReadRoute | null {
-    const update = readOnlyUpdateSchema.safeParse(parseJsonOrNull(body)).data;
+    const update = parseJson(body, readOnlyUpdateSchema);
     if (!update) return null;
 
     const [{ snapshot, updates }] = update.components;

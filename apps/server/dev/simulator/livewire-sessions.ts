@@ -1,7 +1,7 @@
 import { createHmac, randomBytes } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 
-import { HOUR_MS } from '@festival-tables/domain';
+import { HOUR_MS, parseJson } from '@festival-tables/domain';
 import { z } from 'zod';
 
 import type { ProtocolContext } from './protocol.ts';
@@ -92,15 +92,5 @@ export function createLivewireSessions({ portal, clock }: ProtocolContext): Live
 
 /** Reads the state without verifying the checksum. */
 export function parseSnapshotState(snapshot: string): FormState | null {
-  return (
-    snapshotSchema.safeParse(parseJsonOrNull(snapshot)).data?.data.data[0].createBookingStepOneForm[0] ?? null
-  );
-}
-
-export function parseJsonOrNull(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
+  return parseJson(snapshot, snapshotSchema)?.data.data[0].createBookingStepOneForm[0] ?? null;
 }

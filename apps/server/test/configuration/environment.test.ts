@@ -48,6 +48,7 @@ test.each([
   ['METRICS_PORT', '90.5', 'METRICS_PORT must be an integer from 0 to 65535'],
   ['TRUST_PROXY', 'true', "TRUST_PROXY must list the proxies' IP addresses"],
   ['TRUST_PROXY', '0.0.0.0/0', "TRUST_PROXY must list the proxies' IP addresses"],
+  ['APNS_ORIGIN', 'https://push.example/3/device', 'APNS_ORIGIN must be an origin, without a path'],
   ['SENTRY_DSN', 'https://sentry.example', 'SENTRY_DSN must be a Sentry DSN'],
   ['APNS_KEY_FILE', 'key.p8', 'APNS_KEY_ID must be set with the other APNs variables'],
   ['FCM_SERVICE_ACCOUNT_FILE', '', 'APNS_KEY_FILE or FCM_SERVICE_ACCOUNT_FILE must be set'],

@@ -7,8 +7,8 @@ import { startChannelListener } from '../../src/database/channel-listener.ts';
 import { isDatabaseOutage } from '../../src/database/database-outage.ts';
 import { createDatabase, pingDatabase } from '../../src/database/database.ts';
 import { buildListingRow } from '../support/builders.ts';
-import { startDatabaseProxy } from '../support/database-proxy.ts';
 import { createSilentLogger } from '../support/silent-logger.ts';
+import { startTcpProxy } from '../support/tcp-proxy.ts';
 import { startTestApi } from '../support/test-api.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 
@@ -17,13 +17,13 @@ const { database, databaseUrl } = await setUpTestDatabase();
 const QUERY_TIMEOUT_MS = 2000;
 
 async function startApiBehindProxy() {
-  const proxy = await startDatabaseProxy(databaseUrl);
+  const proxy = await startTcpProxy(databaseUrl);
   const api = await startTestApi(proxy.url, { queryTimeoutMs: QUERY_TIMEOUT_MS });
   return { proxy, api, user: await api.createUser() };
 }
 
 async function connectThroughProxy() {
-  const proxy = await startDatabaseProxy(databaseUrl);
+  const proxy = await startTcpProxy(databaseUrl);
   const proxiedDatabase = createDatabase(proxy.url, createSilentLogger(), QUERY_TIMEOUT_MS);
   onTestFinished(() => proxiedDatabase.destroy());
   await pingDatabase(proxiedDatabase);
@@ -102,7 +102,7 @@ describe('after an outage', () => {
   });
 
   test.each(['disconnect', 'hang'])('a channel listener connects again (%s)', async (fault) => {
-    const proxy = await startDatabaseProxy(databaseUrl);
+    const proxy = await startTcpProxy(databaseUrl);
     const clock = createManualClock(0);
     let callCount = 0;
     const listener = startChannelListener({
@@ -142,6 +142,18 @@ describe('the connection pool', () => {
       .catch((reason) => reason);
 
     expect(isDatabaseOutage(error)).toBe(true);
+  });
+
+  test('leaves no query running in PostgreSQL after its timeout', async () => {
+    const shortTimeoutDatabase = createDatabase(databaseUrl, createSilentLogger(), QUERY_TIMEOUT_MS);
+    onTestFinished(() => shortTimeoutDatabase.destroy());
+    const runningQueries = sql`
+      select pid from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'
+    `;
+
+    await expect(sql`select pg_sleep(60)`.execute(shortTimeoutDatabase)).rejects.toSatisfy(isDatabaseOutage);
+
+    await expect.poll(async () => (await runningQueries.execute(database)).rows).toEqual([]);
   });
 
   test('discards a connection that hangs', async () => {

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { expect, test } from 'vitest';
 
-import { startDatabaseProxy } from '../support/database-proxy.ts';
+import { startTcpProxy } from '../support/tcp-proxy.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 import { OUTAGE_DURATION_MS, RECOVERY, startDeployment } from './deployment.ts';
 
@@ -15,7 +15,7 @@ test.each(['disconnect', 'hang'])(
   { timeout: 180_000 },
   async (fault) => {
     const { apns, startInstance, openTable, replaceUsers } = await startDeployment(testDatabase);
-    const proxy = await startDatabaseProxy(testDatabase.databaseUrl);
+    const proxy = await startTcpProxy(testDatabase.databaseUrl);
     const { api } = await startInstance(proxy.url);
     openTable();
     await expect.poll(async () => (await api.getFeed()).counts.free).toBe(1);

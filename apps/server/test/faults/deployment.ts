@@ -1,15 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { listSeasonDates } from '@festival-tables/domain';
-import { buildCriteria } from '@festival-tables/domain/test/builders';
 import { onTestFinished } from 'vitest';
 
-import { buildUpcomingSeason, startServerProcess } from '../../benchmarks/support/server-process.ts';
 import { startApnsServer } from '../../dev/push-servers/apns-server.ts';
-import { startPortalSimulator } from '../../dev/simulator/portal-simulator.ts';
-import { createSystemClock } from '../../src/clock.ts';
-import { createApiClient } from '../support/api-client.ts';
-import { buildFestival } from '../support/builders.ts';
+import { insertAlerts, insertUsers } from '../../dev/seed-accounts.ts';
+import { startFastPortal, startTestProcess, UPCOMING_SEASON } from '../support/test-process.ts';
 
 /** `npm run test:faults` runs these tests at full length, and holds them to the documented recovery time. */
 const IS_FULL_RUN = process.env.FAULT_TEST_LENGTH === 'full';
@@ -17,8 +11,7 @@ export const KILL_COUNT = IS_FULL_RUN ? 50 : 2;
 export const OUTAGE_DURATION_MS = IS_FULL_RUN ? 30_000 : 2000;
 export const RECOVERY = { timeout: IS_FULL_RUN ? 15_000 : 50_000 };
 
-const season = buildUpcomingSeason();
-const SEASON_DATES = listSeasonDates(season);
+const SEASON_DATES = listSeasonDates(UPCOMING_SEASON);
 
 /** Server processes on one database and one APNs server. Each has its own portal, which shows who polls. */
 export async function startDeployment({ database, databaseUrl }) {
@@ -28,26 +21,11 @@ export async function startDeployment({ database, databaseUrl }) {
   const shifts = [];
 
   async function startInstance(instanceDatabaseUrl = databaseUrl) {
-    const simulator = await startPortalSimulator({
-      clock: createSystemClock(),
-      festival: buildFestival({
-        season,
-        tents: buildFestival().tents.slice(0, 1),
-        indexIntervalMs: 300,
-        rateLimits: { 'festzelt-api': { minIntervalMs: 10, scope: 'shared' } },
-      }),
-    });
-    onTestFinished(() => simulator.close());
-    portals.push(simulator.getPortal('tent-a'));
-    portals.at(-1).setShifts(shifts);
-
-    const server = await startServerProcess({
-      databaseUrl: instanceDatabaseUrl,
-      festival: simulator.festival,
-      environment: apns.environment,
-    });
-    onTestFinished(() => server.stop('SIGKILL'));
-    return { ...server, requests: simulator.requests, api: createApiClient(server.url) };
+    const { festival, requests, portal } = await startFastPortal();
+    portals.push(portal);
+    portal.setShifts(shifts);
+    const options = { databaseUrl: instanceDatabaseUrl, festival, environment: apns.environment };
+    return { ...(await startTestProcess(options)), requests };
   }
 
   /** Opens a table in a new shift, and returns that shift's id. */
@@ -60,25 +38,10 @@ export async function startDeployment({ database, databaseUrl }) {
 
   /** Replaces all users with new ones whose alert matches every table, and returns their push tokens. */
   async function replaceUsers(userCount) {
-    const now = new Date();
-    const ids = Array.from({ length: userCount }, () => randomUUID());
-    const criteria = buildCriteria({ tentIds: ['tent-a'] });
     await database.deleteFrom('users').execute();
-    await database
-      .insertInto('users')
-      .values(ids.map((id) => ({ id, refreshTokenHash: id, lastActiveAt: now })))
-      .execute();
-    await database
-      .insertInto('devices')
-      .values(
-        ids.map((id) => ({ userId: id, pushToken: id, platform: 'ios', language: 'en', registeredAt: now })),
-      )
-      .execute();
-    await database
-      .insertInto('alerts')
-      .values(ids.map((id) => ({ ...criteria, userId: id, id, enabled: true })))
-      .execute();
-    return ids;
+    const userIds = await insertUsers(database, userCount, { nowMs: Date.now() });
+    await insertAlerts(database, userIds, [{ tentIds: ['tent-a'] }]);
+    return userIds;
   }
 
   return { apns, startInstance, openTable, replaceUsers };

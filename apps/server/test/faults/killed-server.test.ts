@@ -13,6 +13,15 @@ const testDatabase = await setUpTestDatabase();
 const USER_COUNT = 600;
 const MAX_KILL_DELAY_MS = 60;
 
+async function waitUntilAfterRead({ requests }, shiftId, delayMs) {
+  await expect.poll(() => requests.some(({ entryId }) => entryId === shiftId), { interval: 1 }).toBe(true);
+  await setTimeout(delayMs);
+}
+
+async function waitForPushes(listPushes, pushCount) {
+  await expect.poll(() => listPushes().length, { interval: 1 }).toBeGreaterThan(pushCount);
+}
+
 test(
   'a SIGKILL between read and delivery loses no notification, and a repeat keeps its collapse id',
   { timeout: KILL_COUNT * 70_000 },
@@ -27,14 +36,8 @@ test(
       const shiftId = openTable();
 
       // Alternately shortly after the read, and once a random share of the devices has been notified.
-      if (killIndex % 2 === 0) {
-        const wasRead = () => instance.requests.some(({ entryId }) => entryId === shiftId);
-        await expect.poll(wasRead, { interval: 1 }).toBe(true);
-        await setTimeout(random() * MAX_KILL_DELAY_MS);
-      } else {
-        const pushCount = random() * USER_COUNT;
-        await expect.poll(() => listPushes().length > pushCount, { interval: 1 }).toBe(true);
-      }
+      if (killIndex % 2 === 0) await waitUntilAfterRead(instance, shiftId, random() * MAX_KILL_DELAY_MS);
+      else await waitForPushes(listPushes, random() * USER_COUNT);
       await instance.stop('SIGKILL');
       const restart = startInstance();
 

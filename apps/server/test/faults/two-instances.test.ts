@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { startDatabaseProxy } from '../support/database-proxy.ts';
+import { startTcpProxy } from '../support/tcp-proxy.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 import { RECOVERY, startDeployment } from './deployment.ts';
 
@@ -10,7 +10,7 @@ const testDatabase = await setUpTestDatabase();
 async function startTwoInstances() {
   const deployment = await startDeployment(testDatabase);
   await deployment.replaceUsers(1);
-  const proxy = await startDatabaseProxy(testDatabase.databaseUrl);
+  const proxy = await startTcpProxy(testDatabase.databaseUrl);
   const watcher = await deployment.startInstance(proxy.url);
   await expect.poll(() => watcher.requests.length).toBeGreaterThan(0);
   return { ...deployment, proxy, watcher, standby: await deployment.startInstance() };

@@ -121,6 +121,14 @@ describe('tent status', () => {
     expect(buildTestFeed({ festival, tentStates: [buildTentState()] }).tents[0].status).toBe('disabled');
   });
 
+  test.each(['ok', 'blocked'])('is disabled after the season, when %s was stored', (status) => {
+    const nowMs = Date.parse('2026-10-04T22:00:00Z');
+
+    expect(buildTestFeed({ nowMs, tentStates: [buildTentState({ status })] }).tents[0].status).toBe(
+      'disabled',
+    );
+  });
+
   test('stays blocked however old the last read is', () => {
     const tentStates = [
       buildTentState({ status: 'blocked', lastSuccessfulReadAt: getPastDate(60 * MINUTE_MS) }),

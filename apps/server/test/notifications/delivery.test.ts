@@ -3,6 +3,7 @@ import { TEST_NOW_MS } from '@festival-tables/domain/test/builders';
 import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
+import { insertAlerts, insertUsers } from '../../dev/seed-accounts.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 import { buildSeparateListings, startNotificationFixture } from './notification-fixture.ts';
 
@@ -25,11 +26,7 @@ function failFirstAttempt(pushToken) {
 }
 
 test('splits 1,001 recipients into three jobs and delivers to each once', async () => {
-  await sql`
-    insert into users select gen_random_uuid(), index, now() from generate_series(1, 1001) as index;
-    insert into devices select id, id, 'ios', 'en', now() from users;
-    insert into alerts select id, id, '{tent-a}', '{}', '{}', '{}', true from users;
-  `.execute(database);
+  await insertAlerts(database, await insertUsers(database, 1001, { nowMs: 0 }), [{ tentIds: ['tent-a'] }]);
 
   const jobCount = await database.transaction().execute(async (transaction) => {
     await fixture.openListings([{}], transaction);

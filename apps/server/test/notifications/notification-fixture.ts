@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
-import { EMPTY_CRITERIA, listSeasonDates } from '@festival-tables/domain';
+import { listSeasonDates } from '@festival-tables/domain';
 import { TEST_NOW_MS, TEST_SEASON } from '@festival-tables/domain/test/builders';
 import { sql } from 'kysely';
 import { expect, onTestFinished } from 'vitest';
 
 import { createManualClock } from '../../dev/manual-clock.ts';
+import { insertAlerts, insertUsers } from '../../dev/seed-accounts.ts';
 import { toListing } from '../../src/feed/listing-row.ts';
 import { createMetrics } from '../../src/monitoring/metrics.ts';
 import { startNotificationService } from '../../src/notifications/notification-service.ts';
@@ -45,29 +44,14 @@ export async function startNotificationFixture(
   onTestFinished(service.stop);
 
   async function createUser(device = {}) {
-    const userId = randomUUID();
-    const now = new Date(clock.now());
-    await database
-      .insertInto('users')
-      .values({ id: userId, refreshTokenHash: userId, lastActiveAt: now })
-      .execute();
-    if (device !== null) {
-      await database
-        .insertInto('devices')
-        .values({ userId, pushToken: userId, platform: 'ios', language: 'en', registeredAt: now, ...device })
-        .execute();
-    }
+    const [userId] = await insertUsers(database, 1, { nowMs: clock.now(), device });
     return userId;
   }
 
   /** By default the alert selects Tent A and belongs to a new user with an iOS device. */
   async function createAlert({ device, ...fields } = {}) {
     const userId = fields.userId ?? (await createUser(device));
-    const id = randomUUID();
-    await database
-      .insertInto('alerts')
-      .values({ ...EMPTY_CRITERIA, tentIds: ['tent-a'], enabled: true, ...fields, userId, id })
-      .execute();
+    const [id] = await insertAlerts(database, [userId], [{ tentIds: ['tent-a'], ...fields }]);
     return id;
   }
 

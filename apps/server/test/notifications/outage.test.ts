@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { startDatabaseProxy } from '../support/database-proxy.ts';
+import { startTcpProxy } from '../support/tcp-proxy.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 import { startNotificationFixture } from './notification-fixture.ts';
 
@@ -8,7 +8,7 @@ const testDatabase = await setUpTestDatabase();
 
 /** Starts an instance whose queue reaches the database through a proxy. */
 async function startProxiedInstance() {
-  const proxy = await startDatabaseProxy(testDatabase.databaseUrl);
+  const proxy = await startTcpProxy(testDatabase.databaseUrl);
   const fixture = await startNotificationFixture({ ...testDatabase, databaseUrl: proxy.url });
   await fixture.createAlert();
   return { proxy, fixture };

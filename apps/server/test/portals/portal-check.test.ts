@@ -6,7 +6,8 @@ import { fileURLToPath } from 'node:url';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { buildSimulatedShift, startSimulatedTent, TEST_CONTACT_URL } from '../support/simulated-tent.ts';
+import { DEV_CONTACT_URL } from '../../dev/simulator-watch.ts';
+import { buildSimulatedShift, startSimulatedTent } from '../support/simulated-tent.ts';
 
 const SCRIPT_PATH = fileURLToPath(new URL('../../src/portal-check.ts', import.meta.url));
 const TWO_SHIFTS = [buildSimulatedShift({ id: 'A' }), buildSimulatedShift({ id: 'B', date: '2026-09-22' })];
@@ -19,7 +20,7 @@ async function runPortalCheck({ festival }, { tentId = 'tent-a', variables = {} 
   const rateLimits = { [festival.tents[0].portal.type]: { minIntervalMs: 5, scope: 'tent' } };
   await writeFile(festivalFile, JSON.stringify({ ...festival, rateLimits }));
 
-  const env = { FESTIVAL_FILE: festivalFile, CONTACT_URL: TEST_CONTACT_URL, ...variables };
+  const env = { FESTIVAL_FILE: festivalFile, CONTACT_URL: DEV_CONTACT_URL, ...variables };
   return new Promise((resolve) => {
     execFile(process.execPath, [SCRIPT_PATH, tentId], { env }, (error, stdout, stderr) =>
       resolve({ exitCode: error ? error.code : 0, stdout, stderr }),

@@ -1,32 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import { DAY_MS } from '@festival-tables/domain';
 import { TEST_NOW_MS } from '@festival-tables/domain/test/builders';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { createManualClock } from '../../dev/manual-clock.ts';
-import { createUser } from '../../src/sessions/user-queries.ts';
+import { insertAlerts, insertUsers } from '../../dev/seed-accounts.ts';
 import { startUserRetention } from '../../src/sessions/user-retention.ts';
-import { buildAlertUpload } from '../support/api-client.ts';
 import { createSilentLogger } from '../support/silent-logger.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 
 const { database } = await setUpTestDatabase();
 
 async function addUser({ inactiveDayCount, hasDevice = false, alert = null }) {
-  const { userId } = await createUser(database, TEST_NOW_MS - inactiveDayCount * DAY_MS);
-  if (hasDevice) {
-    await database
-      .insertInto('devices')
-      .values({ userId, pushToken: userId, platform: 'ios', language: 'en', registeredAt: new Date(0) })
-      .execute();
-  }
-  if (alert) {
-    await database
-      .insertInto('alerts')
-      .values({ userId, id: randomUUID(), ...buildAlertUpload(alert) })
-      .execute();
-  }
+  const nowMs = TEST_NOW_MS - inactiveDayCount * DAY_MS;
+  const userIds = await insertUsers(database, 1, { nowMs, device: hasDevice ? {} : null });
+  if (alert) await insertAlerts(database, userIds, [{ tentIds: ['tent-a'], ...alert }]);
 }
 
 async function countUsersAfterRetention() {
@@ -60,11 +47,7 @@ test('never deletes a user with an enabled alert and a device', async () => {
 });
 
 test('deletes more than one batch in one run', async () => {
-  const ids = Array.from({ length: 1500 }, () => randomUUID());
-  await database
-    .insertInto('users')
-    .values(ids.map((id) => ({ id, refreshTokenHash: id, lastActiveAt: new Date(0) })))
-    .execute();
+  await insertUsers(database, 1500, { nowMs: 0, device: null });
 
   expect(await countUsersAfterRetention()).toBe(0);
 });

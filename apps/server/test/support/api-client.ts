@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildCriteria } from '@festival-tables/domain/test/builders';
 import { onTestFinished } from 'vitest';
 
-export function buildAlertUpload(overrides = {}) {
+function buildAlertUpload(overrides = {}) {
   return { ...buildCriteria({ tentIds: ['tent-a'] }), enabled: true, ...overrides };
 }
 

@@ -4,14 +4,13 @@ import { onTestFinished, vi } from 'vitest';
 import { createManualClock } from '../../dev/manual-clock.ts';
 import { startPortalSimulator } from '../../dev/simulator/portal-simulator.ts';
 import type { SimulatedShift } from '../../dev/simulator/simulated-shift.ts';
+import { DEV_CONTACT_URL } from '../../dev/simulator-watch.ts';
 import { createMetrics } from '../../src/monitoring/metrics.ts';
 import { createPortalAdapter } from '../../src/portals/create-portal-adapter.ts';
 import type { PortalType } from '../../src/portals/portal-config.ts';
 import { createPortalTransport } from '../../src/portals/portal-transport.ts';
 import { buildFestival, buildFestivalTent } from './builders.ts';
 import { createSilentLogger } from './silent-logger.ts';
-
-export const TEST_CONTACT_URL = 'https://operator.example/contact';
 
 export function buildPortalConfig(type: PortalType, url = 'http://127.0.0.1:9/') {
   return type === 'festzelt-api' ? { type, url, companyId: 'TENTA' } : { type, url };
@@ -28,7 +27,7 @@ export function buildSimulatedShift(overrides: Partial<SimulatedShift> = {}): Si
 }
 
 export function createTestTransport(requestTimeoutMs?: number) {
-  const transport = createPortalTransport({ contactUrl: TEST_CONTACT_URL, requestTimeoutMs });
+  const transport = createPortalTransport({ contactUrl: DEV_CONTACT_URL, requestTimeoutMs });
   onTestFinished(transport.close);
   return transport;
 }

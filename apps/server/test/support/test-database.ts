@@ -1,16 +1,13 @@
 import { sql } from 'kysely';
 import { afterAll, beforeEach } from 'vitest';
 
-import { createTemporaryDatabase } from '../../dev/database-admin.ts';
-import { createDatabase } from '../../src/database/database.ts';
-import { migrateDatabase } from '../../src/database/migrate.ts';
+import { createMigratedDatabase } from '../../dev/migrated-database.ts';
 import { createSilentLogger } from './silent-logger.ts';
 
 /** Await at the top of a test file: creates a migrated database for that file, emptied before each test. */
 export async function setUpTestDatabase() {
-  const { url, dropDatabase } = await createTemporaryDatabase();
-  const database = createDatabase(url, createSilentLogger());
-  await migrateDatabase(database);
+  const resources = new AsyncDisposableStack();
+  const { database, databaseUrl } = await createMigratedDatabase(resources, createSilentLogger());
 
   async function clearDatabase() {
     const { rows } = await sql<{ name: string }>`
@@ -21,9 +18,6 @@ export async function setUpTestDatabase() {
   }
 
   beforeEach(clearDatabase);
-  afterAll(async () => {
-    await database.destroy();
-    await dropDatabase();
-  });
-  return { database, databaseUrl: url, clearDatabase };
+  afterAll(() => resources.disposeAsync());
+  return { database, databaseUrl, clearDatabase };
 }

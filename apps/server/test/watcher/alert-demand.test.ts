@@ -1,31 +1,22 @@
-import { randomUUID } from 'node:crypto';
-
 import { matchesCriteria } from '@festival-tables/domain';
 import { criteriaArbitrary, listingArbitrary, PROPERTY_SEED } from '@festival-tables/domain/test/arbitraries';
-import { buildCriteria, buildListing } from '@festival-tables/domain/test/builders';
+import { buildListing } from '@festival-tables/domain/test/builders';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { insertAlerts, insertUsers } from '../../dev/seed-accounts.ts';
 import { countMatchingAlerts, loadAlertDemand } from '../../src/watcher/alert-demand.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
 
 const { database } = await setUpTestDatabase();
 
-async function insertAlerts(criteriaList, enabled = true) {
-  const userId = randomUUID();
-  await database
-    .insertInto('users')
-    .values({ id: userId, refreshTokenHash: userId, lastActiveAt: new Date() })
-    .execute();
-  await database
-    .insertInto('alerts')
-    .values(criteriaList.map((criteria) => ({ ...criteria, userId, id: randomUUID(), enabled })))
-    .execute();
+async function addAlerts(alerts) {
+  await insertAlerts(database, await insertUsers(database, 1, { nowMs: 0 }), alerts);
 }
 
 test('counts as many alerts as match a listing', async () => {
   const criteriaList = await fc.sample(criteriaArbitrary, { seed: PROPERTY_SEED, numRuns: 200 });
-  await insertAlerts(criteriaList);
+  await addAlerts(criteriaList);
 
   const demand = await loadAlertDemand(database);
 
@@ -39,13 +30,13 @@ test('counts as many alerts as match a listing', async () => {
 });
 
 test('counts an alert once for an entry that spans every slot', async () => {
-  await insertAlerts([buildCriteria({ slots: ['midday', 'evening'] })]);
+  await addAlerts([{ slots: ['midday', 'evening'] }]);
 
   expect(countMatchingAlerts(await loadAlertDemand(database), buildListing({ slot: null }))).toBe(1);
 });
 
 test('ignores a paused alert', async () => {
-  await insertAlerts([buildCriteria({ slots: ['evening'] })], false);
+  await addAlerts([{ slots: ['evening'], enabled: false }]);
 
   expect(await loadAlertDemand(database)).toEqual([]);
 });

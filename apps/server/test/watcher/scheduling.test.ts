@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { insertAlerts, insertUsers } from '../../dev/seed-accounts.ts';
 import { setUpTestDatabase } from '../support/test-database.ts';
-import { buildPortalTent, buildShift, listGaps, startWatcherFixture } from './watcher-fixture.ts';
+import { API_TENTS, buildPortalTent, buildShift, listGaps, startWatcherFixture } from './watcher-fixture.ts';
 
 const testDatabase = await setUpTestDatabase();
+const { database } = testDatabase;
 
-const API_TENTS = ['tent-a', 'tent-b', 'tent-c', 'tent-d'].map((id) => buildPortalTent(id));
 const TEN_SHIFTS = Array.from({ length: 10 }, (_, index) => buildShift(21 + index));
 
 /** Every tent has more due entries than its limiter can read. */
@@ -52,6 +53,39 @@ test('reads a new entry right after the index that lists it', async () => {
   ]);
 });
 
+test('reads the entry with an alert first after a start', async () => {
+  await insertAlerts(database, await insertUsers(database, 1, { nowMs: 0 }), [{ dates: ['2026-09-30'] }]);
+  await using watcher = await startWatcherFixture(testDatabase);
+  watcher.portal.setShifts(TEN_SHIFTS);
+
+  await watcher.runMinutes(1);
+
+  expect(watcher.simulator.requests.find(({ kind }) => kind === 'details').entryId).toBe('3000');
+});
+
+test('reads an entry right after the index shows another booking type', async () => {
+  await using watcher = await startWatcherFixture(testDatabase);
+  watcher.portal.setShifts([buildShift(21, [1], { isInstant: true })]);
+  await watcher.runMinutes(1);
+
+  watcher.portal.setShifts([buildShift(21, [1], { isInstant: false })]);
+  await watcher.runMinutes(1);
+
+  expect((await watcher.getFeed()).listings).toMatchObject([{ bookingType: 'request' }]);
+});
+
+test('spends no request on the entries before yesterday', async () => {
+  await using watcher = await startWatcherFixture(testDatabase, {
+    startMs: Date.parse('2026-09-22T22:10:00Z'),
+  });
+  watcher.portal.setShifts([buildShift(21), buildShift(22), buildShift(23)]);
+
+  await watcher.runMinutes(1);
+
+  const detailsRequests = watcher.simulator.requests.filter(({ kind }) => kind === 'details');
+  expect(detailsRequests.map(({ entryId }) => entryId)).toEqual(['2200', '2300']);
+});
+
 test('re-reads an entry with an alert every minute and one without every five', async () => {
   await using watcher = await startWatcherFixture(testDatabase);
   await watcher.addUser({ dates: ['2026-09-21'] });
@@ -73,37 +107,6 @@ test('backs off a failing entry from one interval up to ten', async () => {
 
   const gaps = listGaps(watcher.listRequestTimes({ kind: 'details' }));
   expect(gaps.map((gapMs) => Math.round(gapMs / 60_000))).toEqual([1, 2, 4, 8, 10, 10]);
-});
-
-test.each([
-  [300, 300_000],
-  [undefined, 120_000],
-])(
-  'a 429 with Retry-After %s pauses every tent of the limiter for %i ms',
-  async (retryAfter, expectedPauseMs) => {
-    await using watcher = await startWatcherFixture(testDatabase, { tents: API_TENTS });
-    await watcher.runMinutes(1);
-
-    watcher.portal.injectFault({ type: 'rate-limit', requestCount: 1, retryAfter });
-    await watcher.runMinutes(7);
-
-    const [refusedAtMs] = watcher.listRequestTimes({ status: 429 });
-    const nextRequestAtMs = watcher.listRequestTimes({}).find((timeMs) => timeMs > refusedAtMs);
-    expect(nextRequestAtMs - refusedAtMs).toBe(expectedPauseMs);
-  },
-);
-
-test.each(['hang', 'rate-limit', 'challenge'])('a %s on one limiter does not delay another', async (type) => {
-  const tents = [buildPortalTent('tent-a'), buildPortalTent('tent-b', 'festzelt-livewire')];
-  await using watcher = await startWatcherFixture(testDatabase, {
-    tents,
-    untrackedTentId: type === 'hang' ? 'tent-a' : undefined,
-  });
-  watcher.portal.injectFault({ type });
-
-  await watcher.runMinutes(5);
-
-  expect(Math.max(...listGaps(watcher.listRequestTimes({ tentId: 'tent-b', kind: 'index' })))).toBe(60_000);
 });
 
 test('sends no request after the season', async () => {

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
 import { MINUTE_MS } from '@festival-tables/domain';
-import { buildCriteria, TEST_NOW_MS } from '@festival-tables/domain/test/builders';
+import { TEST_NOW_MS } from '@festival-tables/domain/test/builders';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 
+import { insertAlerts, insertUsers } from '../../dev/seed-accounts.ts';
 import { createSimulatedClock } from '../../dev/simulated-clock.ts';
 import { startPortalSimulator } from '../../dev/simulator/portal-simulator.ts';
 import { createSimulatorWatch, DEV_CONTACT_URL } from '../../dev/simulator-watch.ts';
@@ -24,6 +23,8 @@ export function buildPortalTent(id, type = 'festzelt-api') {
   const portal = type === 'festzelt-api' ? buildFestivalTent().portal : { type, url: 'http://127.0.0.1:9/' };
   return buildFestivalTent({ id, portal });
 }
+
+export const API_TENTS = ['tent-a', 'tent-b', 'tent-c', 'tent-d'].map((id) => buildPortalTent(id));
 
 /** A midday shift on the given day of September. Its areas are labeled "Area 1", "Area 2" and so on. */
 export function buildShift(dayOfMonth, areaIds = [1], overrides = {}) {
@@ -116,7 +117,9 @@ export async function startWatcherFixture(
       simulator.requests
         .filter((request) => Object.entries(fields).every(([name, value]) => request[name] === value))
         .map((request) => request.timeMs),
-    addUser: (...criteriaList) => insertUser(database, criteriaList),
+    async addUser(...alerts) {
+      await insertAlerts(database, await insertUsers(database, 1, { nowMs: clock.now() }), alerts);
+    },
     async restartPolling() {
       await stopPolling();
       stopPolling = startPolling();
@@ -127,26 +130,6 @@ export async function startWatcherFixture(
 
 export function listGaps(times) {
   return times.slice(1).map((timeMs, index) => timeMs - times[index]);
-}
-
-async function insertUser(database, criteriaList) {
-  const userId = randomUUID();
-  const now = new Date(TEST_NOW_MS);
-  const alerts = criteriaList.map((fields) => ({
-    ...buildCriteria(fields),
-    userId,
-    id: randomUUID(),
-    enabled: true,
-  }));
-  await database
-    .insertInto('users')
-    .values({ id: userId, refreshTokenHash: userId, lastActiveAt: now })
-    .execute();
-  await database
-    .insertInto('devices')
-    .values({ userId, pushToken: userId, platform: 'ios', language: 'en', registeredAt: now })
-    .execute();
-  await database.insertInto('alerts').values(alerts).execute();
 }
 
 async function countUnfinishedJobs(database) {

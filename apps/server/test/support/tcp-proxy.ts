@@ -3,9 +3,11 @@ import { connect, createServer, type Socket } from 'node:net';
 
 import { onTestFinished } from 'vitest';
 
-/** Forwards a loopback port to PostgreSQL until the test ends, and can simulate an outage. */
-export async function startDatabaseProxy(databaseUrl: string) {
-  const target = new URL(databaseUrl);
+const DEFAULT_POSTGRES_PORT = 5432;
+
+/** Forwards a loopback port to `targetUrl` until the test ends, and can simulate an outage. */
+export async function startTcpProxy(targetUrl: string) {
+  const target = new URL(targetUrl);
   const sockets = new Set<Socket>();
   let state: 'forwarding' | 'disconnected' | 'hanging' = 'forwarding';
 
@@ -25,7 +27,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
     if (state === 'disconnected') client.destroy();
     if (state === 'hanging') client.resume();
     if (state !== 'forwarding') return;
-    const upstream = trackSocket(connect(Number(target.port || 5432), target.hostname));
+    const upstream = trackSocket(connect(Number(target.port || DEFAULT_POSTGRES_PORT), target.hostname));
     client.pipe(upstream).pipe(client);
     client.on('close', () => upstream.destroy());
   });
@@ -35,7 +37,7 @@ export async function startDatabaseProxy(databaseUrl: string) {
     server.close();
   });
 
-  const url = new URL(databaseUrl);
+  const url = new URL(targetUrl);
   url.host = `127.0.0.1:${server.address().port}`;
   return {
     url: url.href,

@@ -1,22 +1,20 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 
 import { addDays, type Season, toFestivalTime } from '@festival-tables/domain';
 import { z } from 'zod';
 
-import rootPackage from '../../../../package.json' with { type: 'json' };
-import type { Festival } from '../../src/configuration/festival.ts';
+import rootPackage from '../../../package.json' with { type: 'json' };
+import type { Festival } from '../src/configuration/festival.ts';
+import { DEV_CONTACT_URL } from './simulator-watch.ts';
 
-const MAIN_FILE = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
+const MAIN_FILE = fileURLToPath(new URL('../src/main.ts', import.meta.url));
 const HEAP_OPTIONS = rootPackage.scripts.start.split(' ').filter((word) => word.startsWith('--max-'));
-const MEMORY_SAMPLE_INTERVAL_MS = 250;
 const SEASON_DAY_COUNT = 16;
 const TIME_ZONE = 'Europe/Berlin';
 
@@ -53,7 +51,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
       DATABASE_URL: options.databaseUrl,
       FESTIVAL_FILE: festivalFile,
       SESSION_SECRET: 'a-session-secret-for-loopback-servers',
-      CONTACT_URL: 'https://operator.example/contact',
+      CONTACT_URL: DEV_CONTACT_URL,
       PORT: '0',
       ...options.environment,
     },
@@ -92,19 +90,4 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 export function buildUpcomingSeason(): Season {
   const startDate = addDays(toFestivalTime(Date.now(), TIME_ZONE).date, 1);
   return { startDate, endDate: addDays(startDate, SEASON_DAY_COUNT - 1), timeZone: TIME_ZONE };
-}
-
-/** Runs `runWork`, and meanwhile samples the resident memory of process `pid`. */
-export async function measurePeakMemory<Result>(
-  pid: number,
-  runWork: () => Promise<Result>,
-): Promise<{ result: Result; peakMegabytes: number }> {
-  const work = runWork().then((result) => ({ result }));
-  let peakMegabytes = 0;
-  for (;;) {
-    const outcome = await Promise.race([work, setTimeout(MEMORY_SAMPLE_INTERVAL_MS, null)]);
-    const { stdout: kibibytes } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', String(pid)]);
-    peakMegabytes = Math.max(peakMegabytes, (Number(kibibytes) * 1024) / 1e6);
-    if (outcome) return { ...outcome, peakMegabytes };
-  }
 }
