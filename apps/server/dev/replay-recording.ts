@@ -65,16 +65,14 @@ export async function replayRecording({
 
   for (const snapshot of snapshots) {
     clock.advanceBy(Date.parse(snapshot.recordedAt) - clock.now());
-    simulator
-      .getPortal(RECORDED_TENT.id)
-      .setShifts(
-        snapshot.guestlists.map(({ uid, date, shift, areas }) => ({
-          id: uid,
-          date,
-          label: shift?.label ?? null,
-          areas,
-        })),
-      );
+    simulator.getPortal(RECORDED_TENT.id).setShifts(
+      snapshot.guestlists.map(({ uid, date, shift, areas }) => ({
+        id: uid,
+        date,
+        label: shift?.label ?? null,
+        areas,
+      })),
+    );
     for (let readCount = 0; readCount < READS_PER_SNAPSHOT; readCount++) await readAllTents(watch);
 
     const { listings } = await loadFeed(database, festival, clock.now());
