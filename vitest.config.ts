@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 
 import { defineConfig } from 'vitest/config';
 
@@ -9,6 +10,8 @@ if (existsSync('.env')) process.loadEnvFile();
 
 export default defineConfig({
   test: {
+    // One test file can hold 21 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       ...TIME_ZONES.map((timeZone) => ({
         test: { name: `domain:${timeZone}`, root: 'packages/domain', env: { TZ: timeZone } },
