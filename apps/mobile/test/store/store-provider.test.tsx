@@ -16,7 +16,7 @@ test('offers a retry when the data cannot be read, and loses nothing', async () 
   storePersistence.failsToLoad = false;
   await pressButton('Retry');
 
-  expect(await screen.findByRole('button', { name: 'Tent A' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Tent A · any time of day' })).toBeOnTheScreen();
 });
 
 test('asks for an update when a newer version saved the data', async () => {
