@@ -17,6 +17,11 @@ function renderListings(listings) {
   return renderApp({ services: { feed: buildFeed({ listings }) } });
 }
 
+function getScrollView() {
+  const [scrollView] = screen.container.queryAll((element) => element.props.refreshControl);
+  return scrollView;
+}
+
 async function publishListings(services, listings) {
   await act(() => services.feedSource.publishFeed(buildFeed({ listings })));
   await advanceTime(1000);
@@ -110,12 +115,12 @@ test.each([
   ['drag', 'scrollBeginDrag', 'scrollEndDrag'],
 ])('keeps the rows in position until a %s ends', async (_, startEvent, endEvent) => {
   const { services } = await renderListings([TENT_B_LISTING]);
-  await fireEvent(screen.getByText('Tent B'), startEvent);
+  await fireEvent(getScrollView(), startEvent);
 
   await publishListings(services, [TENT_A_LISTING, TENT_B_LISTING]);
   expect(screen.queryByText('Tent A')).toBeNull();
 
-  await fireEvent(screen.getByText('Tent B'), endEvent);
+  await fireEvent(getScrollView(), endEvent);
   expect(screen.getByText('Tent A')).toBeOnTheScreen();
 });
 
@@ -132,8 +137,7 @@ test('fetches the feed on a pull', async () => {
   const { services } = await renderListings([TENT_A_LISTING]);
   services.feedSource.setFeed(buildFeed({ listings: [TENT_B_LISTING] }));
 
-  const [list] = screen.container.queryAll((element) => element.props.refreshControl);
-  await act(() => list.props.refreshControl.props.onRefresh());
+  await act(() => getScrollView().props.refreshControl.props.onRefresh());
 
   expect(listCardTentNames()).toEqual(['Tent B']);
 });
@@ -167,7 +171,7 @@ describe('a table on a new first day', () => {
 
   test('leaves a scrolled list on its day', async () => {
     const { services } = await renderListings([TENT_A_LISTING, TENT_B_LISTING]);
-    await fireEvent.scroll(screen.getByText('Tent A'), { nativeEvent: { contentOffset: { x: 0, y: 50 } } });
+    await fireEvent.scroll(getScrollView(), { nativeEvent: { contentOffset: { x: 0, y: 50 } } });
 
     await publishListings(services, [EARLIER_LISTING, TENT_A_LISTING, TENT_B_LISTING]);
 
@@ -197,7 +201,7 @@ describe('day strip', () => {
     await renderApp();
 
     // Rows are 100 points high in tests, and the first day has four.
-    await fireEvent.scroll(screen.getByText('Weinzelt'), {
+    await fireEvent.scroll(getScrollView(), {
       nativeEvent: { contentOffset: { x: 0, y: 450 } },
     });
 
