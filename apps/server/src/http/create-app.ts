@@ -53,7 +53,7 @@ interface AppOptions {
 
 export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   const { database, clock } = options;
-  const accessTokens = createAccessTokens(options.sessionSecret, clock);
+  const accessTokens = await createAccessTokens(options.sessionSecret, clock);
   const handleError = createErrorHandler(options.metrics, options.errorReporter);
 
   const app = fastify({
@@ -75,9 +75,10 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw new ProblemError('not_found', 'No route has this method and path.');
   });
+  const getDateHeader = createDateHeaderCache(clock);
   app.addHook('onRequest', (_request, reply, done) => {
     // The app corrects the phone's clock by `Date`, so it must come from the clock that stamps the feed.
-    reply.headers({ date: new Date(clock.now()).toUTCString(), 'cache-control': 'no-store' });
+    reply.headers({ date: getDateHeader(), 'cache-control': 'no-store' });
     done();
   });
 
@@ -96,4 +97,14 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
     done();
   });
   return app;
+}
+
+/** Formats the date once a second, as Node does for its own header. */
+function createDateHeaderCache(clock: Clock): () => string {
+  let cached = { second: NaN, text: '' };
+  return () => {
+    const second = Math.floor(clock.now() / SECOND_MS);
+    if (second !== cached.second) cached = { second, text: new Date(second * SECOND_MS).toUTCString() };
+    return cached.text;
+  };
 }

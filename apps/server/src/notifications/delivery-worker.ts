@@ -23,7 +23,7 @@ import { getRetryDelayMs, isRetryPeriodOver } from './retry-policy.ts';
  * Requests that a job starts per turn of the event loop. Saving an alert takes about ten turns, so longer turns
  * show in the API's latency. This does not limit the requests in flight.
  */
-const REQUESTS_PER_TURN = 4;
+const REQUESTS_PER_TURN = 2;
 
 /** The operator hears of a problem at most this often, however many messages it affects. */
 const REPORT_INTERVAL_MS = HOUR_MS;

@@ -1,5 +1,3 @@
-import { createSecretKey } from 'node:crypto';
-
 import { HOUR_MS, SECOND_MS, type Session, toTimestamp } from '@festival-tables/domain';
 import { errors, jwtVerify, SignJWT } from 'jose';
 
@@ -14,8 +12,15 @@ export interface AccessTokens {
   verifyToken: (token: string) => Promise<string | null>;
 }
 
-export function createAccessTokens(sessionSecret: string, clock: Clock): AccessTokens {
-  const key = createSecretKey(sessionSecret, 'utf8');
+export async function createAccessTokens(sessionSecret: string, clock: Clock): Promise<AccessTokens> {
+  // jose would import any other form of the secret again for each token.
+  const key = await crypto.subtle.importKey(
+    'raw',
+    Buffer.from(sessionSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
 
   return {
     async issueToken(userId) {

@@ -129,3 +129,12 @@ test('polls before the season', async () => {
 
   expect(await watcher.listTables()).toEqual(['21 Area 1']);
 });
+
+test('starts the limiters 200 ms apart', async () => {
+  const tents = ['tent-a', 'tent-b'].map((id) => buildPortalTent(id, 'festzelt-livewire'));
+  await using watcher = await startWatcherFixture(testDatabase, { tents });
+
+  await watcher.runMinutes(1);
+
+  expect(listGaps(watcher.listRequestTimes({ kind: 'robots' }))).toEqual([200]);
+});
