@@ -4,7 +4,7 @@ import type { Database } from '../database/database.ts';
 
 export const FEED_CHANGE_CHANNEL = 'feed_change';
 
-/** Tells every instance, when `transaction` commits, that listings or tent states have changed. */
+/** Tells every instance, when `transaction` commits, that a listing has opened or gone. */
 export async function announceFeedChange(transaction: Database): Promise<void> {
   await sql`select pg_notify(${FEED_CHANGE_CHANNEL}, '')`.execute(transaction);
 }

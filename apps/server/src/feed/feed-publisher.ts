@@ -12,7 +12,7 @@ import { type BackgroundTask, startRepeatingTask } from '../repeating-task.ts';
 import { FEED_CHANGE_CHANNEL } from './feed-change.ts';
 import { loadFeed } from './load-feed.ts';
 
-/** Listings go stale and end without a read, so the feed is also rebuilt on a timer. */
+/** The timer publishes what is not announced: read times, tent statuses, and listings that go stale or end. */
 const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 
 interface PublishedFeed {

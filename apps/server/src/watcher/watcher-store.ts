@@ -69,6 +69,10 @@ export function createWatcherStore({
           .execute();
         const { changedListings, openedListings } = reconcileListings(storedListings, read);
         await writeListings(transaction, changedListings);
+        // Most reads change only times, and the feed's timer publishes those.
+        if (openedListings.length > 0 || changedListings.some((listing) => listing.status === 'gone')) {
+          await announceFeedChange(transaction);
+        }
 
         const now = toFestivalTime(read.readAt.getTime(), festival.season.timeZone);
         const bookableListings = openedListings.filter((listing) => !hasListingEnded(listing, now));
@@ -102,7 +106,6 @@ async function writeTentState(transaction: Database, state: TentStateRow): Promi
     .values(state)
     .onConflict((conflict) => conflict.column('tentId').doUpdateSet(state))
     .execute();
-  await announceFeedChange(transaction);
 }
 
 async function writeListings(transaction: Database, listings: readonly ListingRow[]): Promise<void> {
