@@ -147,6 +147,18 @@ describe('the banner', () => {
     expect(screen.getByText('We can’t notify this phone right now')).toBeOnTheScreen();
   });
 
+  test('says after 15 s that the platform has issued no push token', async () => {
+    const notifications = {
+      ...createFakeNotifications(),
+      getPushToken: () => Promise.reject(new Error('SERVICE_NOT_AVAILABLE')),
+    };
+    await renderAlerts([buildAlert()], { notifications });
+
+    await advanceTime(15_000);
+
+    expect(screen.getByText(/can’t reach its notification service/)).toBeOnTheScreen();
+  });
+
   test('says offline that a synced alert still fires', async () => {
     const { services } = await renderAlerts();
 

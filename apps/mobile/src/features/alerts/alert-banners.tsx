@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@festival-tables/domain';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
@@ -16,11 +17,26 @@ import { useAlertActions } from './use-alerts';
 import { useDelayedFlag } from './use-delayed-flag';
 import { useWillAlertsFire } from './use-will-alerts-fire';
 
+/** The platform normally issues a push token within a second or two. */
+const MISSING_TOKEN_DELAY_MS = 15 * SECOND_MS;
+
+function useIsOnline(): boolean {
+  const { connectivity } = useServices();
+  return useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+}
+
 /** Says why no notification can reach this phone, if that is so. */
 export function NotificationBanner(): ReactNode {
   const { t } = useTranslation();
   const { permission, changePermission } = useNotificationPermission();
-  const isDeviceRefused = useObservable(useAccount().isDeviceRefused);
+  const account = useAccount();
+  const isDeviceRefused = useObservable(account.isDeviceRefused);
+  const token = useObservable(account.pushAccess.token);
+  const isOnline = useIsOnline();
+  const isTokenMissing = useDelayedFlag(
+    permission === 'granted' && isOnline && !token,
+    MISSING_TOKEN_DELAY_MS,
+  );
 
   if (permission === 'denied' || permission === 'undetermined') {
     const isDenied = permission === 'denied';
@@ -38,22 +54,21 @@ export function NotificationBanner(): ReactNode {
       />
     );
   }
-  if (!isDeviceRefused) return null;
+  if (!isDeviceRefused && !isTokenMissing) return null;
 
   return (
     <Banner
       tone="error"
       icon={BellSlashIcon}
       title={t('alerts.permission.refusedTitle')}
-      message={t('alerts.permission.refusedMessage')}
+      message={t(isDeviceRefused ? 'alerts.permission.refusedMessage' : 'alerts.permission.noTokenMessage')}
     />
   );
 }
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
-  const { connectivity } = useServices();
-  const isOnline = useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+  const isOnline = useIsOnline();
   const willAlertsFire = useWillAlertsFire();
   if (isOnline) return null;
 

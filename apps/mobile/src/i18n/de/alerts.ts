@@ -43,6 +43,7 @@ export const alerts: Translation<typeof english> = {
     openSettings: 'Systemeinstellungen öffnen',
     allow: 'Mitteilungen erlauben',
     refusedTitle: 'Wir erreichen dieses Handy gerade nicht',
+    noTokenMessage: 'Das Handy erreicht seinen Mitteilungsdienst nicht. Wir versuchen es weiter.',
     refusedMessage: 'Das liegt an uns. Wir versuchen es bei jedem Start der App erneut.',
   },
   offline: {

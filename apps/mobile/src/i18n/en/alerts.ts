@@ -39,6 +39,7 @@ export const alerts = {
     openSettings: 'Open system settings',
     allow: 'Allow notifications',
     refusedTitle: 'We can’t notify this phone right now',
+    noTokenMessage: 'The phone can’t reach its notification service. We keep trying.',
     refusedMessage: 'The problem is on our side. We try again each time you start the app.',
   },
   offline: {
