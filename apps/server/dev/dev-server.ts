@@ -66,9 +66,10 @@ export async function startDevServer({
   const { sendRequest, close } = createPortalTransport({ contactUrl: DEV_CONTACT_URL });
   resources.defer(close);
   const store = createWatcherStore({ database, festival, notifyMatchingAlerts: () => Promise.resolve() });
-  await readAllTents(
-    createSimulatorWatch({ simulator, sendRequest, store, clock: createManualClock(resumeTimeMs), logger }),
-  );
+  // The second read is current, so that the first feed shows every tent as checked.
+  for (const readClock of [createManualClock(resumeTimeMs), clock]) {
+    await readAllTents(createSimulatorWatch({ simulator, sendRequest, store, clock: readClock, logger }));
+  }
 
   const pushGateway = createDevPushGateway();
   const server = await startServer({
