@@ -1,4 +1,4 @@
-import { DAY_MS, hasListingEnded, toFestivalTime } from '@festival-tables/domain';
+import { DAY_MS } from '@festival-tables/domain';
 
 import type { Festival, FestivalTent } from '../configuration/festival.ts';
 import type { Database } from '../database/database.ts';
@@ -74,12 +74,8 @@ export function createWatcherStore({
           await announceFeedChange(transaction);
         }
 
-        const now = toFestivalTime(read.readAt.getTime(), festival.season.timeZone);
-        const bookableListings = openedListings.filter((listing) => !hasListingEnded(listing, now));
-        if (bookableListings.length > 0) {
-          const listings = bookableListings.map((row) => toListing(row, tent));
-          await notifyMatchingAlerts(transaction, listings, read.readAt.getTime());
-        }
+        const listings = openedListings.map((row) => toListing(row, tent));
+        if (listings.length > 0) await notifyMatchingAlerts(transaction, listings, read.readAt.getTime());
 
         const listingsById = new Map([...storedListings, ...changedListings].map((row) => [row.id, row]));
         return [...listingsById.values()].filter((listing) => listing.status === 'open');
